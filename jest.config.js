@@ -11,7 +11,7 @@ function phone(platform) {
     testEnvironment,
     testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
     testMatch: ['<rootDir>/tests/native/**/*.test.ts?(x)'],
-    resolver: '<rootDir>/tests/support/native/resolver.js',
+    resolver: 'react-native-worklets/jest/resolver',
     setupFiles: [
       ...preset.setupFiles,
       'react-native-gesture-handler/jestSetup',
