@@ -1,0 +1,30 @@
+import { addDays } from 'date-fns/addDays';
+import { z } from 'zod';
+
+export const OFFLINE_TRUST_DAYS = 7;
+
+/** The app's cache of what the store last said. */
+export const Entitlement = z.object({
+  productId: z.string().nullable(),
+  expiresAt: z.iso.datetime().nullable(),
+  inTrial: z.boolean(),
+  willRenew: z.boolean(),
+  lastVerifiedAt: z.iso.datetime(),
+});
+export type Entitlement = z.infer<typeof Entitlement>;
+
+/** When privileges stop unless the store is heard from again, in milliseconds. */
+export function trustedUntil({ expiresAt, lastVerifiedAt }: Entitlement): number {
+  if (!expiresAt) return 0;
+  return Math.min(Date.parse(expiresAt), addDays(lastVerifiedAt, OFFLINE_TRUST_DAYS).getTime());
+}
+
+export const Membership = z.object({
+  entitlement: Entitlement.nullable(),
+  /** The latest time that the device has shown. It never goes back, so neither does an expiry. */
+  seenAt: z.iso.datetime(),
+});
+export type Membership = z.infer<typeof Membership>;
+
+export const isVip = ({ entitlement, seenAt }: Membership): boolean =>
+  entitlement !== null && trustedUntil(entitlement) > Date.parse(seenAt);

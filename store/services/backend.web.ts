@@ -1,0 +1,3 @@
+const origin = (process.env.EXPO_PUBLIC_API_URL || location.origin).replace(/\/$/, '');
+
+export const backendUrl = (path: string): string => origin + path;
