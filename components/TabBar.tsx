@@ -24,7 +24,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         {TABS.map(({ name, label, Icon }) => {
           const tone = name === current ? 'accent' : 'muted';
           return (
-            <Touchable key={name} role="tab" label={label} aria-selected={name === current} onPress={() => navigation.navigate(name)} style={styles.tab}>
+            <Touchable
+              key={name}
+              role="tab"
+              label={label}
+              aria-selected={name === current}
+              onPress={() => navigation.navigate(name)}
+              style={styles.tab}
+            >
               <Icon size={22} strokeWidth={1.6} color={color[tone]} />
               <Text preset="footnote" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.3}>
                 {label}
@@ -38,7 +45,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 }
 
 const styles = StyleSheet.create({
-  bar: { alignItems: 'center', borderTopWidth: StyleSheet.hairlineWidth, borderColor: color.rule, backgroundColor: color.ground },
+  bar: {
+    alignItems: 'center',
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: color.rule,
+    backgroundColor: color.ground,
+  },
   tabs: { width: '100%', maxWidth: COLUMN, flexDirection: 'row' },
   tab: { flex: 1, minHeight: 54, alignItems: 'center', justifyContent: 'center', gap: 2 },
 });

@@ -6,10 +6,22 @@
     <meta name="theme-color" content="#F7F3EA" />
     <title>%WEB_TITLE%</title>
     <style>
-      html, body, #root { height: 100%; }
-      body { overflow: hidden; overscroll-behavior: none; background: #f7f3ea; }
-      #root { display: flex; }
-      * { outline-color: #b5382a; }
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+        overscroll-behavior: none;
+        background: #f7f3ea;
+      }
+      #root {
+        display: flex;
+      }
+      * {
+        outline-color: #b5382a;
+      }
     </style>
   </head>
   <body>

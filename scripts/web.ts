@@ -38,7 +38,9 @@ async function writeServiceWorker(folder: string) {
     clientsClaim: true,
     skipWaiting: true,
     navigateFallback: '/index.html',
-    navigateFallbackDenylist: [/^\/(health|library|glyphs|calligraph?ers|works|daily|assets|images|openapi\.json)\b/],
+    navigateFallbackDenylist: [
+      /^\/(health|library|glyphs|calligraph?ers|works|daily|assets|images|openapi\.json)\b/,
+    ],
     runtimeCaching: [
       { urlPattern: /\.wasm$/, handler: 'StaleWhileRevalidate', options: { cacheName: 'skia' } },
       {
@@ -69,9 +71,14 @@ export async function buildWeb(): Promise<void> {
     [require.resolve('expo/bin/cli'), 'export', '--platform', 'web', '--output-dir', next],
     { cwd: root, env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' } },
   );
-  await fs.copyFile(require.resolve('canvaskit-wasm/bin/full/canvaskit.wasm'), path.join(next, 'canvaskit.wasm'));
+  await fs.copyFile(
+    require.resolve('canvaskit-wasm/bin/full/canvaskit.wasm'),
+    path.join(next, 'canvaskit.wasm'),
+  );
   await writeServiceWorker(next);
-  await Promise.all((await filesUnder(next)).filter((file) => /\.(js|css|ttf|wasm)$/.test(file)).map(compress));
+  await Promise.all(
+    (await filesUnder(next)).filter((file) => /\.(js|css|ttf|wasm)$/.test(file)).map(compress),
+  );
   await fs.writeFile(path.join(next, STAMP), hash);
   await fs.rm(dist, { recursive: true, force: true });
   await fs.rename(next, dist);

@@ -2,5 +2,9 @@ import { Screen } from '../../components/ui/Screen';
 import { common } from '../../store/model/text/common';
 
 export default function Route() {
-  return <Screen tab title={common.me}>{null}</Screen>;
+  return (
+    <Screen tab title={common.me}>
+      {null}
+    </Screen>
+  );
 }

@@ -16,6 +16,13 @@ export function VipBadge({ style }: { style?: StyleProp<ViewStyle> }) {
 }
 
 const styles = StyleSheet.create({
-  badge: { flexDirection: 'row', alignItems: 'center', gap: 2, paddingHorizontal: space.xs, borderRadius: radius.sm, backgroundColor: color.text },
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    paddingHorizontal: space.xs,
+    borderRadius: radius.sm,
+    backgroundColor: color.text,
+  },
   text: { fontSize: 10 },
 });

@@ -16,7 +16,12 @@ const TONE = { primary: 'inverse', secondary: 'text', quiet: 'accent' } as const
 export function Button({ kind = 'secondary', icon: Icon, busy, disabled, style, ...rest }: Props) {
   const tone = TONE[kind];
   return (
-    <Touchable style={[styles.button, styles[kind], style]} disabled={disabled || busy} aria-busy={busy} {...rest}>
+    <Touchable
+      style={[styles.button, styles[kind], style]}
+      disabled={disabled || busy}
+      aria-busy={busy}
+      {...rest}
+    >
       {busy ? (
         <ActivityIndicator aria-hidden size="small" color={color[tone]} />
       ) : (

@@ -21,10 +21,18 @@ export function Dialog({ title, message, children, closeLabel = common.cancel, o
   const say = useWords();
   const insets = useSafeAreaInsets();
   return (
-    <Modal transparent statusBarTranslucent animationType="fade" aria-label={say(title)} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      animationType="fade"
+      aria-label={say(title)}
+      onRequestClose={onClose}
+    >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
-        <View style={[styles.card, { marginTop: insets.top + space.xl, marginBottom: insets.bottom + space.xl }]}>
+        <View
+          style={[styles.card, { marginTop: insets.top + space.xl, marginBottom: insets.bottom + space.xl }]}
+        >
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             <Text role="heading" preset="title">
               {title}
@@ -40,8 +48,20 @@ export function Dialog({ title, message, children, closeLabel = common.cancel, o
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.lg, backgroundColor: color.scrim },
-  card: { flexShrink: 1, width: '100%', maxWidth: 400, borderRadius: radius.md, backgroundColor: color.ground },
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.lg,
+    backgroundColor: color.scrim,
+  },
+  card: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 400,
+    borderRadius: radius.md,
+    backgroundColor: color.ground,
+  },
   content: { padding: space.xl, paddingBottom: space.xs, gap: space.md },
   close: { margin: space.sm },
 });

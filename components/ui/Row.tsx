@@ -35,7 +35,11 @@ export function Row({ title, detail, lead, trail, onPress }: Props) {
   return (
     <View style={styles.row}>
       {onPress ? (
-        <Touchable label={detail ? `${say(title)}, ${say(detail)}` : title} onPress={onPress} style={styles.body}>
+        <Touchable
+          label={detail ? `${say(title)}, ${say(detail)}` : title}
+          onPress={onPress}
+          style={styles.body}
+        >
           {body}
         </Touchable>
       ) : (
@@ -67,7 +71,20 @@ const styles = StyleSheet.create({
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderColor: color.rule,
   },
-  body: { flex: 1, minHeight: 54, paddingVertical: space.sm, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  body: {
+    flex: 1,
+    minHeight: 54,
+    paddingVertical: space.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+  },
   words: { flex: 1 },
-  section: { minHeight: 36, marginTop: space.md, paddingHorizontal: space.lg, flexDirection: 'row', alignItems: 'center' },
+  section: {
+    minHeight: 36,
+    marginTop: space.md,
+    paddingHorizontal: space.lg,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
 });

@@ -49,7 +49,13 @@ export function Screen({ title, tab, actions, onBack = goBack, children }: Props
 const styles = StyleSheet.create({
   screen: { flex: 1, alignItems: 'center', backgroundColor: color.ground },
   column: { flex: 1 },
-  header: { minHeight: 52, flexDirection: 'row', alignItems: 'center', paddingLeft: space.xs, paddingRight: space.sm },
+  header: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.xs,
+    paddingRight: space.sm,
+  },
   tabHeader: { paddingLeft: space.lg },
   title: { flex: 1 },
 });

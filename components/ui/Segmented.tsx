@@ -42,7 +42,15 @@ export function Segmented<Value extends string>({ label, options, value, onChang
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', paddingHorizontal: 2 },
-  track: { position: 'absolute', left: 0, right: 0, top: 4, bottom: 4, borderRadius: radius.md, backgroundColor: color.sunken },
+  track: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    top: 4,
+    bottom: 4,
+    borderRadius: radius.md,
+    backgroundColor: color.sunken,
+  },
   target: { flexGrow: 1, flexShrink: 1, minHeight: TOUCH, minWidth: TOUCH, paddingVertical: 6 },
   option: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.md, borderRadius: radius.md - 1 },
   chosen: { backgroundColor: color.surface },

@@ -28,7 +28,8 @@ export function Slider({ label, value, min, max, step, format, onSlide, onChange
   const shown = drag?.value ?? value;
   const travel = Math.max(1, (size?.width ?? 0) - THUMB);
   const offsetOf = (at: number) => ((at - min) / (max - min)) * travel;
-  const snap = (raw: number) => Number(Math.min(max, Math.max(min, Math.round(raw / step) * step)).toFixed(6));
+  const snap = (raw: number) =>
+    Number(Math.min(max, Math.max(min, Math.round(raw / step) * step)).toFixed(6));
   const nudge = (steps?: number) => steps && onChange(snap(value + steps * step));
 
   // On Android, locationX changes its frame when the finger leaves the view, so the origin is taken once.
@@ -92,7 +93,13 @@ export function Slider({ label, value, min, max, step, format, onSlide, onChange
 
 const styles = StyleSheet.create({
   slider: { flexDirection: 'row', alignItems: 'center', gap: space.md, userSelect: 'none' },
-  target: { flex: 1, height: TOUCH, justifyContent: 'center', pointerEvents: 'box-only', touchAction: 'none' },
+  target: {
+    flex: 1,
+    height: TOUCH,
+    justifyContent: 'center',
+    pointerEvents: 'box-only',
+    touchAction: 'none',
+  },
   track: { height: 2, marginHorizontal: THUMB / 2, backgroundColor: color.rule },
   fill: { position: 'absolute', height: 2, backgroundColor: color.accent },
   thumb: {

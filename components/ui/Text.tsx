@@ -12,7 +12,10 @@ interface Props extends Omit<TextProps, 'children'> {
 export function Text({ children, preset = 'body', tone = 'text', center, style, ...rest }: Props) {
   const say = useWords();
   return (
-    <NativeText style={[type[preset], { color: color[tone] }, center && { textAlign: 'center' }, style]} {...rest}>
+    <NativeText
+      style={[type[preset], { color: color[tone] }, center && { textAlign: 'center' }, style]}
+      {...rest}
+    >
       {say(children)}
     </NativeText>
   );

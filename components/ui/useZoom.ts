@@ -58,7 +58,9 @@ export function useZoom({ viewport, content, maxScale, tapScale = maxScale, onSw
       .maxDistance(24)
       .onEnd(({ x, y }) => {
         const zoomed = zoom.get().scale > 1;
-        const { scale, ...offset } = zoomed ? UNZOOMED : zoomAbout(UNZOOMED, tapScale, x - midX, y - midY, limits);
+        const { scale, ...offset } = zoomed
+          ? UNZOOMED
+          : zoomAbout(UNZOOMED, tapScale, x - midX, y - midY, limits);
         zoom.set(withTiming({ scale, ...offset }, { duration: 180 }));
       });
     return Gesture.Simultaneous(pinch, pan, doubleTap);
