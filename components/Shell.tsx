@@ -5,6 +5,7 @@ import { useEffect } from 'react';
 import { watchConnection } from '../store/connection';
 import { useAppDispatch } from '../store/hooks';
 import { useProjectsUpkeep } from './frame/useProjectsUpkeep';
+import { useMembershipUpkeep } from './membership/useMembershipUpkeep';
 import { useRubbingsUpkeep } from './rubbings/useRubbingsUpkeep';
 import { Toast } from './ui/Toast';
 import { color, SERIF } from './ui/tokens';
@@ -14,6 +15,7 @@ export function Shell() {
   const dispatch = useAppDispatch();
   useFonts({ [SERIF]: require('../assets/fonts/DeskSerif.ttf') });
   useEffect(() => dispatch(watchConnection()), [dispatch]);
+  useMembershipUpkeep();
   useProjectsUpkeep();
   useRubbingsUpkeep();
   return (

@@ -5,6 +5,7 @@ import Search from 'lucide-react-native/icons/search';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { StyleSheet, View } from 'react-native';
 import { common } from '../store/model/text/common';
+import { Banner } from './membership/Banner';
 import { Text } from './ui/Text';
 import { color, COLUMN } from './ui/tokens';
 import { Touchable } from './ui/Touchable';
@@ -20,6 +21,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const current = state.routes[state.index]?.name;
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {(current === 'index' || current === 'rubbings') && <Banner />}
       <View role="tablist" style={styles.tabs}>
         {TABS.map(({ name, label, Icon }) => {
           const tone = name === current ? 'accent' : 'muted';

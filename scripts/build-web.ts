@@ -1,3 +1,4 @@
+import { run } from '../server/run';
 import { buildWeb } from './web';
 
-buildWeb();
+run(buildWeb);

@@ -1,6 +1,5 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { AppThunk, RootState } from '.';
-import { StorageFullError } from './model/failure';
 import {
   favouriteFolder,
   favouriteId,
@@ -10,7 +9,7 @@ import {
 } from './model/favourite';
 import type { Glyph } from './model/glyph';
 import type { Work } from './model/library';
-import { common } from './model/text/common';
+import { saveFailure } from './model/text/common';
 import { downloadImage } from './services/download';
 import { files } from './services/files';
 import { toasted } from './toast';
@@ -61,7 +60,7 @@ export const toggleFavourite =
     try {
       await files.write(favouriteRecordPath(kind, record.id), JSON.stringify(record));
     } catch (error) {
-      dispatch(toasted(error instanceof StorageFullError ? common.storageFull : common.saveFailed));
+      dispatch(toasted(saveFailure(error)));
       return;
     }
     dispatch(starred({ id, kind, refId: record.id, createdAt: new Date().toISOString() }));

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { createContext, use, useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from './Text';
 import { color, radius, space, TOUCH } from './tokens';
@@ -13,10 +13,19 @@ interface Props {
   selected?: boolean;
   count?: number;
   icon?: LucideIcon;
+  iconOnly?: boolean;
 }
 
-export function Chip({ label, onPress, selected, count, icon: Icon }: Props) {
+/** Scrolls a row so that its selected chip is in view. */
+const Reveal = createContext<((chip: View) => void) | null>(null);
+
+export function Chip({ label, onPress, selected, count, icon: Icon, iconOnly }: Props) {
   const say = useWords();
+  const reveal = use(Reveal);
+  const chip = useRef<View>(null);
+  useEffect(() => {
+    if (selected && chip.current) reveal?.(chip.current);
+  }, [count, reveal, selected]);
   const tone = selected ? 'inverse' : 'text';
   return (
     <Touchable
@@ -26,11 +35,13 @@ export function Chip({ label, onPress, selected, count, icon: Icon }: Props) {
       onPress={onPress}
       style={styles.target}
     >
-      <View style={[styles.chip, selected && styles.selected]}>
+      <View ref={chip} style={[styles.chip, selected && styles.selected]}>
         {Icon && <Icon size={15} strokeWidth={1.75} color={color[tone]} />}
-        <Text preset="caption" tone={tone} numberOfLines={1} style={styles.label}>
-          {label}
-        </Text>
+        {!iconOnly && (
+          <Text preset="caption" tone={tone} numberOfLines={1} style={styles.label}>
+            {label}
+          </Text>
+        )}
         {count !== undefined && (
           <Text preset="small" tone={selected ? 'inverse' : 'muted'}>
             {String(count)}
@@ -43,15 +54,31 @@ export function Chip({ label, onPress, selected, count, icon: Icon }: Props) {
 
 /** Chips on one line that scrolls sideways, from edge to edge of the screen. */
 export function ChipRow({ children }: { children: ReactNode }) {
+  const scroller = useRef<ScrollView>(null);
+  const row = useRef<View>(null);
+  const view = useRef({ left: 0, width: Infinity });
+  const reveal = useCallback((chip: View) => {
+    if (!row.current) return;
+    chip.measureLayout(row.current, (x, _y, width) => {
+      const { left, width: room } = view.current;
+      if (x < left || x + width > left + room)
+        scroller.current?.scrollTo({ x: Math.max(0, x - (room - width) / 2) });
+    });
+  }, []);
   return (
     <ScrollView
+      ref={scroller}
+      onLayout={({ nativeEvent }) => (view.current.width = nativeEvent.layout.width)}
+      onScroll={({ nativeEvent }) => (view.current.left = nativeEvent.contentOffset.x)}
+      scrollEventThrottle={100}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}
-      contentContainerStyle={styles.row}
     >
-      {children}
+      <View ref={row} collapsable={false} style={styles.row}>
+        <Reveal value={reveal}>{children}</Reveal>
+      </View>
     </ScrollView>
   );
 }
@@ -78,7 +105,7 @@ const styles = StyleSheet.create({
   selected: { backgroundColor: color.accent, borderColor: color.accent },
   label: { flexShrink: 1 },
   scroller: { flexGrow: 0, flexShrink: 0 },
-  row: { paddingHorizontal: space.lg, gap: space.sm, alignItems: 'center' },
+  row: { flexDirection: 'row', paddingHorizontal: space.lg, gap: space.sm, alignItems: 'center' },
   cloud: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   center: { justifyContent: 'center' },
 });

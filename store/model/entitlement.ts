@@ -2,10 +2,15 @@ import { addDays } from 'date-fns/addDays';
 import { z } from 'zod';
 
 export const OFFLINE_TRUST_DAYS = 7;
+export const TRIAL_DAYS = 7;
+
+export const PlanId = z.enum(['monthly', 'quarterly', 'yearly']);
+export type PlanId = z.infer<typeof PlanId>;
+export const PLAN_MONTHS: Record<PlanId, number> = { monthly: 1, quarterly: 3, yearly: 12 };
 
 /** The app's cache of what the store last said. */
 export const Entitlement = z.object({
-  productId: z.string().nullable(),
+  productId: PlanId.nullable(),
   expiresAt: z.iso.datetime().nullable(),
   inTrial: z.boolean(),
   willRenew: z.boolean(),

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { Box, Script } from './glyph';
+import { Box, Glyph, Script } from './glyph';
 import { Localized } from './language';
 
 export const Calligrapher = z.object({
@@ -20,6 +20,7 @@ export const Work = z.object({
   calligrapherId: z.string(),
   title: z.string(),
   titles: Localized,
+  pinyin: z.string().describe('Of the title'),
   master: Localized,
   dynasty: z.string(),
   script: Script,
@@ -69,6 +70,6 @@ export const LibraryStatus = z.object({
   missing: z.array(z.object({ pack: z.string(), images: z.int() })),
   historical: z.record(Script, z.int()).describe('Characters written by masters, each counted once'),
   typeface: z.record(Script, z.int()),
-  featured: z.array(z.string()).describe('Twelve characters that the library is rich in'),
+  featured: z.array(Glyph).describe('A glyph each of twelve characters that the library is rich in'),
 });
 export type LibraryStatus = z.infer<typeof LibraryStatus>;

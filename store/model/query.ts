@@ -1,3 +1,5 @@
+import type { Localized } from './language';
+
 export const QUERY_LIMIT = 8;
 
 const IDEOGRAPH = /[\p{Unified_Ideograph}〇]/gu;
@@ -23,3 +25,7 @@ export const foldName = (text: string): string =>
     .toLowerCase()
     .replace(/[^\p{L}\p{N}]/gu, '')
     .replace(/v/g, 'u');
+
+/** Whether a name or title, in any language or in pinyin, holds what was typed. */
+export const namesMatch = (typed: string, names: Localized, pinyin = ''): boolean =>
+  [...Object.values(names), pinyin].some((name) => foldName(name).includes(foldName(typed)));

@@ -1,3 +1,5 @@
+import { format } from 'date-fns/format';
+import { StorageFullError } from '../failure';
 import type { Format, Script, ScriptChoice } from '../glyph';
 import type { Localized } from '../language';
 
@@ -57,6 +59,17 @@ export const common = {
   }),
   favourite: { hans: '收藏', hant: '收藏', en: 'Add to favourites' },
   unfavourite: { hans: '取消收藏', hant: '取消收藏', en: 'Remove from favourites' },
+  photosDenied: {
+    hans: '需要允许添加照片，才能存入相册。你的作品仍然保留。',
+    hant: '需要允許加入照片，才能存入相簿。你的作品仍然保留。',
+    en: 'To save to your photo library, allow the app to add photos. Nothing is lost meanwhile.',
+  },
+  permissionNeeded: { hans: '需要权限', hant: '需要權限', en: 'Permission needed' },
+  browserSettings: {
+    hans: '请点击地址栏旁的图标，更改本网站的权限。',
+    hant: '請點按網址列旁的圖示，更改本網站的權限。',
+    en: 'Change this site’s permissions from the icon beside the address bar.',
+  },
   notFound: { hans: '没有这个页面。', hant: '沒有這個頁面。', en: 'There is no such page.' },
   goHome: { hans: '回到字典', hant: '回到字典', en: 'Go to the dictionary' },
   typeface: { hans: '字体', hant: '字體', en: 'Typeface' },
@@ -86,3 +99,25 @@ export const libraryNames: Record<Format, Localized> = {
   vector: { hans: '矢量', hant: '向量', en: 'Vector' },
   hd: { hans: '高清', hant: '高清', en: 'HD' },
 };
+
+export const saveFailure = (error: unknown): Localized =>
+  error instanceof StorageFullError ? common.storageFull : common.saveFailed;
+
+export const dateOf = (time: string | Date): Localized => {
+  const chinese = format(time, 'y年M月d日');
+  return { hans: chinese, hant: chinese, en: format(time, 'd MMM y') };
+};
+
+export const megabytes = (bytes: number): string =>
+  `${(bytes / 1e6).toFixed(bytes > 0 && bytes < 1e5 ? 2 : 1)} MB`;
+
+/** Joins parts that follow the language. */
+export function joined(separator: string, ...parts: (Localized | string)[]): Localized {
+  const of = (field: keyof Localized) =>
+    parts.map((part) => (typeof part === 'string' ? part : part[field])).join(separator);
+  return { hans: of('hans'), hant: of('hant'), en: of('en') };
+}
+
+/** A traditional attribution says so. */
+export const handOf = ({ master, attributed }: { master: Localized; attributed: boolean }): Localized =>
+  attributed ? common.attributed(master) : master;
