@@ -1,1 +1,8 @@
-export function useProjectsUpkeep(): void {}
+import { useEffect } from 'react';
+import { useAppDispatch } from '../../store/hooks';
+import { processingInterrupted } from '../../store/projects';
+
+export function useProjectsUpkeep(): void {
+  const dispatch = useAppDispatch();
+  useEffect(() => void dispatch(processingInterrupted()), [dispatch]);
+}

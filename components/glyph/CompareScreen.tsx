@@ -54,7 +54,7 @@ function Cell({ id, side }: { id: string; side: number }) {
           <PracticeGrid side={side} />
         </Svg>
       </View>
-      <GlyphCaption caption={glyph.caption} lines={2} />
+      <GlyphCaption caption={glyph.caption} />
     </View>
   );
 }

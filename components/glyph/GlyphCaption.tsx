@@ -5,13 +5,13 @@ import { periodOf } from '../../store/model/text/dictionary';
 import { Text } from '../ui/Text';
 import { space } from '../ui/tokens';
 
-export function GlyphCaption({ caption, lines = 1 }: { caption: Caption; lines?: number }) {
+export function GlyphCaption({ caption }: { caption: Caption }) {
   return (
     <View style={styles.caption}>
-      <Text preset="caption" numberOfLines={lines} center>
+      <Text preset="caption" numberOfLines={2} center>
         {handOf(caption)}
       </Text>
-      <Text preset="footnote" tone="muted" numberOfLines={lines} center>
+      <Text preset="footnote" tone="muted" numberOfLines={2} center>
         {caption.work}
       </Text>
       <Text preset="footnote" tone="muted" numberOfLines={1} center>

@@ -1,17 +1,13 @@
-import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { useAnimatedReaction } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
-import { scheduleOnRN } from 'react-native-worklets';
 import type { Glyph } from '../../store/model/glyph';
 import { INK_SHARE, maxGlyphScale } from '../../store/model/glyph-view';
 import { glyphLabel } from '../../store/model/text/dictionary';
-import { UNZOOMED } from '../../store/model/zoom';
 import { color, space } from '../ui/tokens';
 import type { Size } from '../ui/useSize';
 import { useWords } from '../ui/useWords';
-import { useZoom } from '../ui/useZoom';
+import { useLiveZoom, useZoom } from '../ui/useZoom';
 import { GlyphFigure } from './GlyphFigure';
 import { PracticeGrid } from './PracticeGrid';
 
@@ -32,11 +28,7 @@ export function GlyphStage({ glyph, size, onSwipe }: Props) {
     maxScale: maxGlyphScale(glyph, opened, useWindowDimensions()),
     onSwipe,
   });
-  const [{ scale, x, y }, setZoom] = useState(UNZOOMED);
-  useAnimatedReaction(
-    () => zoom.get(),
-    (now) => scheduleOnRN(setZoom, now),
-  );
+  const { scale, x, y } = useLiveZoom(zoom);
 
   const cornerOf = (width: number, height = width) => ({
     left: x + (size.width - width) / 2,

@@ -1,7 +1,8 @@
-import { useState } from 'react';
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Text } from './Text';
 import { color, radius, space, TOUCH } from './tokens';
+import { useDrag } from './useDrag';
 import { useSize } from './useSize';
 import { useWords, type Label } from './useWords';
 
@@ -24,26 +25,24 @@ interface Props {
 export function Slider({ label, value, min, max, step, format, onSlide, onChange }: Props) {
   const say = useWords();
   const [size, onLayout] = useSize();
-  const [drag, setDrag] = useState<{ origin: number; value: number }>();
-  const shown = drag?.value ?? value;
+  const [dragged, setDragged] = useState<number>();
+  const shown = dragged ?? value;
   const travel = Math.max(1, (size?.width ?? 0) - THUMB);
   const offsetOf = (at: number) => ((at - min) / (max - min)) * travel;
   const snap = (raw: number) =>
     Number(Math.min(max, Math.max(min, Math.round(raw / step) * step)).toFixed(6));
   const nudge = (steps?: number) => steps && onChange(snap(value + steps * step));
 
-  // On Android, locationX changes its frame when the finger leaves the view, so the origin is taken once.
-  const follow = ({ nativeEvent }: GestureResponderEvent) => {
-    const origin = drag?.origin ?? nativeEvent.pageX - nativeEvent.locationX + THUMB / 2;
-    const next = snap(min + ((nativeEvent.pageX - origin) / travel) * (max - min));
-    if (next === drag?.value) return;
-    setDrag({ origin, value: next });
-    onSlide?.(next);
-  };
-  const release = () => {
-    setDrag(undefined);
-    onChange(shown);
-  };
+  const grabbedAt = useRef(0);
+  const drag = useDrag(
+    (dx, _, done) => {
+      const next = snap(min + ((grabbedAt.current + dx - THUMB / 2) / travel) * (max - min));
+      setDragged(done ? undefined : next);
+      if (done) onChange(next);
+      else if (next !== dragged) onSlide?.(next);
+    },
+    (x) => (grabbedAt.current = x),
+  );
   const zero = offsetOf(Math.max(min, 0));
 
   return (
@@ -63,15 +62,7 @@ export function Slider({ label, value, min, max, step, format, onSlide, onChange
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
         onAccessibilityAction={({ nativeEvent }) => nudge(nativeEvent.actionName === 'increment' ? 1 : -1)}
         {...{ onKeyDown: ({ key }: { key: string }) => nudge(KEY_STEPS[key]) }}
-        onStartShouldSetResponder={() => true}
-        onResponderTerminationRequest={() => false}
-        onResponderGrant={(event) => {
-          follow(event);
-          return true;
-        }}
-        onResponderMove={follow}
-        onResponderRelease={release}
-        onResponderTerminate={release}
+        {...drag}
         onLayout={onLayout}
         style={styles.target}
       >

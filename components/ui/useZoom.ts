@@ -1,9 +1,9 @@
-import { useCallback, useMemo, useRef } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import type { View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
-import { useSharedValue, withTiming } from 'react-native-reanimated';
+import { useAnimatedReaction, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { panBy, UNZOOMED, zoomAbout, type ZoomLimits } from '../../store/model/zoom';
+import { panBy, UNZOOMED, zoomAbout, type Zoom, type ZoomLimits } from '../../store/model/zoom';
 import { useWheel } from './useWheel';
 
 const SWIPE_DISTANCE = 50;
@@ -11,6 +11,7 @@ const SWIPE_DISTANCE = 50;
 interface Options extends ZoomLimits {
   /** How far a double tap zooms; all the way by default. */
   tapScale?: number;
+  initial?: Zoom;
   /** A sideways drag while not zoomed: 1 towards the right, -1 towards the left. */
   onSwipe?: (direction: 1 | -1) => void;
 }
@@ -19,8 +20,15 @@ interface Options extends ZoomLimits {
  * Pinch, pan, double tap and wheel. Put `gesture` on a GestureDetector, `ref` on the viewport inside it, and draw
  * from `zoom`, which changes on the UI thread.
  */
-export function useZoom({ viewport, content, maxScale, tapScale = maxScale, onSwipe }: Options) {
-  const zoom = useSharedValue(UNZOOMED);
+export function useZoom({
+  viewport,
+  content,
+  maxScale,
+  tapScale = maxScale,
+  initial = UNZOOMED,
+  onSwipe,
+}: Options) {
+  const zoom = useSharedValue(initial);
   const pinched = useSharedValue(false);
   const ref = useRef<View>(null);
   const limits = useMemo(
@@ -31,6 +39,9 @@ export function useZoom({ viewport, content, maxScale, tapScale = maxScale, onSw
     }),
     [viewport.width, viewport.height, content.width, content.height, maxScale],
   );
+
+  // Content that changes shape while zoomed is brought back within reach.
+  useEffect(() => zoom.set(zoomAbout(zoom.get(), 1, 0, 0, limits)), [limits, zoom]);
 
   const gesture = useMemo(() => {
     const midX = limits.viewport.width / 2;
@@ -72,4 +83,27 @@ export function useZoom({ viewport, content, maxScale, tapScale = maxScale, onSw
   );
 
   return { zoom, gesture, ref };
+}
+
+/** The zoom as React state, for what is drawn from it on every frame. */
+export function useLiveZoom(zoom: SharedValue<Zoom>, initial = UNZOOMED): Zoom {
+  const [live, setLive] = useState(initial);
+  useAnimatedReaction(
+    () => zoom.get(),
+    (now) => scheduleOnRN(setLive, now),
+  );
+  return live;
+}
+
+const REST_MS = 140;
+
+/** The zoom once it has come to rest; undefined while it moves. */
+export function useSettledZoom(zoom: SharedValue<Zoom>): Zoom | undefined {
+  const live = useLiveZoom(zoom);
+  const [settled, setSettled] = useState(live);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(live), REST_MS);
+    return () => clearTimeout(timer);
+  }, [live]);
+  return settled === live ? settled : undefined;
 }

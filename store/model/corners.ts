@@ -33,3 +33,13 @@ export function cornersFault([a, b, c, d]: Corners): 'crossed' | 'empty' | null 
 
 export const Detection = z.object({ corners: Corners.nullable(), confidence: Fraction });
 export type Detection = z.infer<typeof Detection>;
+
+const fraction = (value: number) => Math.min(1, Math.max(0, value));
+
+/** Moves one corner within the image; null where that would cross the outline. */
+export function movedCorner(corners: Corners, corner: number, dx: number, dy: number): Corners | null {
+  const moved = corners.map(([x, y], at) =>
+    at === corner ? [fraction(x + dx), fraction(y + dy)] : [x, y],
+  ) as Corners;
+  return cornersFault(moved) ? null : moved;
+}

@@ -39,3 +39,28 @@ export function zoomAbout(zoom: Zoom, factor: number, x: number, y: number, limi
   const pull = 1 - scale / zoom.scale;
   return panBy({ ...zoom, scale }, (x - zoom.x) * pull, (y - zoom.y) * pull, limits);
 }
+
+/** The part of the content that is in view: where it is on the screen, and as shares of the content. */
+export function visiblePart(
+  { scale, x, y }: Zoom,
+  viewport: ZoomLimits['viewport'],
+  content: ZoomLimits['content'],
+) {
+  const [width, height] = [content.width * scale, content.height * scale];
+  const [left, top] = [x + (viewport.width - width) / 2, y + (viewport.height - height) / 2];
+  const screen = {
+    x: Math.max(0, left),
+    y: Math.max(0, top),
+    width: Math.min(width, viewport.width),
+    height: Math.min(height, viewport.height),
+  };
+  return {
+    screen,
+    share: {
+      x: (screen.x - left) / width,
+      y: (screen.y - top) / height,
+      width: screen.width / width,
+      height: screen.height / height,
+    },
+  };
+}

@@ -62,3 +62,51 @@ export function smoothed(points: Point[], rounds: number): Point[] {
   }
   return points;
 }
+
+/** The mean of each value's neighbours round a closed line. */
+function averaged(values: Float64Array, reach: number): Float64Array {
+  const count = values.length;
+  const means = new Float64Array(count);
+  let sum = 0;
+  for (let at = -reach; at <= reach; at++) sum += values[(at + count) % count]!;
+  for (let at = 0; at < count; at++) {
+    means[at] = sum / (2 * reach + 1);
+    sum += values[(at + reach + 1) % count]! - values[(at - reach + count) % count]!;
+  }
+  return means;
+}
+
+/** Irons out ripples shallower than `depth` along a stroke's edge. Tips and corners stand out further, and stay. */
+export function ironed(points: Point[], reach: number, depth: number): Point[] {
+  const count = points.length;
+  if (count < 6 * reach) return points;
+  const [xs, ys] = ([0, 1] as const).map((axis) =>
+    averaged(
+      averaged(
+        Float64Array.from(points, (point) => point[axis]),
+        reach,
+      ),
+      reach,
+    ),
+  ) as [Float64Array, Float64Array];
+  const normals = points.map((_, at): Point => {
+    const dx = xs[(at + 1) % count]! - xs[(at + count - 1) % count]!;
+    const dy = ys[(at + 1) % count]! - ys[(at + count - 1) % count]!;
+    const length = Math.sqrt(dx * dx + dy * dy) || 1;
+    return [dy / length, -dx / length];
+  });
+  const offsets = Float64Array.from(
+    points,
+    (point, at) => (xs[at]! - point[0]) * normals[at]![0] + (ys[at]! - point[1]) * normals[at]![1],
+  );
+  // What the offsets share over a stretch is the stroke's own bend, not a ripple.
+  const bends = averaged(offsets, reach);
+  const roughness = averaged(
+    offsets.map((offset) => offset * offset),
+    reach >> 1,
+  );
+  return points.map((point, at) => {
+    const shift = (offsets[at]! - bends[at]!) / (1 + (roughness[at]! / (depth * depth)) ** 2);
+    return [point[0] + shift * normals[at]![0], point[1] + shift * normals[at]![1]];
+  });
+}

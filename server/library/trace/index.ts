@@ -1,6 +1,6 @@
 import type { Box } from '../../../store/model/glyph';
 import { cleaned } from './clean';
-import { contoursOf, smoothed, type Point } from './contours';
+import { contoursOf, ironed, smoothed, type Point } from './contours';
 import { fitCurves } from './curves';
 import { inkOf, type Ground, type Raster } from './ink';
 import { fitOutline, type Bounds } from './outline';
@@ -39,8 +39,12 @@ export function traceGlyph(raster: Raster, box: Box, ground: Ground): Traced | n
 
   // Enlarged pixels and stone grain both leave ripples that the brush did not make.
   const rounds = Math.round(3 + 2 * ink.scale ** 2 + 120 * Math.min(ink.noise, 0.15));
+  const reach = Math.round(5 + 1.5 * ink.scale);
+  const depth = Math.min(1.4, 0.6 + 0.15 * ink.scale + 10 * ink.noise);
   const contours = contoursOf(field).flatMap((contour) =>
-    contour.length < 10 ? [] : [smoothed(contour, Math.min(rounds, contour.length >> 2))],
+    contour.length < 10
+      ? []
+      : [smoothed(ironed(contour, reach, depth), Math.min(rounds, contour.length >> 2))],
   );
   if (contours.length === 0 || (contours.length > LIMITS.contours && ink.noise > 0.03)) return null;
   return {

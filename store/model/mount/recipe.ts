@@ -4,6 +4,8 @@ const Hex = z.string().regex(/^#[0-9a-f]{6}$/i);
 
 export const WINDOWS = ['rectangle', 'round', 'fan'] as const;
 export const MAX_MAT_WIDTH_PCT = 20;
+export const SHEET_CM = { min: 8, max: 250 };
+export const SEEDS = 10_000;
 
 /** All that the renderer needs besides the work's pixels. */
 export const Recipe = z.object({
@@ -20,9 +22,9 @@ export const Recipe = z.object({
   /** Null is no wall: the export is transparent round the frame. */
   wallColor: Hex.nullable(),
   /** The long side of the real sheet; null is the size that its shape suggests. */
-  sheetCm: z.number().min(5).max(1000).nullable(),
+  sheetCm: z.number().min(SHEET_CM.min).max(SHEET_CM.max).nullable(),
   /** Fixes every texture, so that a reopened project has the same pixels. */
-  seed: z.int().min(0).max(9999),
+  seed: z.int().min(0).max(SEEDS),
 });
 export type Recipe = z.infer<typeof Recipe>;
 

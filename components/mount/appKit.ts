@@ -1,0 +1,4 @@
+import { Skia } from '@shopify/react-native-skia';
+import { Kit } from './draw/kit';
+
+export const kit = new Kit(Skia, 'gpu');
