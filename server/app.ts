@@ -6,7 +6,9 @@ import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fast
 import { version } from '../package.json';
 import type { Config } from './config';
 import { answerError } from './errors';
+import { frameRoutes } from './frame/routes';
 import type { Shelf } from './library/shelf';
+import { assetRoutes } from './routes/assets';
 import { dictionaryRoutes } from './routes/dictionary';
 import { imageRoutes } from './routes/images';
 import { rubbingRoutes } from './routes/rubbings';
@@ -40,6 +42,8 @@ export async function buildApp(config: Config, shelf: Shelf) {
   app.get('/openapi.json', { schema: { hide: true } }, async () => app.swagger());
 
   for (const routes of [dictionaryRoutes, rubbingRoutes, imageRoutes]) await app.register(routes, { shelf });
+  await app.register(assetRoutes);
+  await app.register(frameRoutes, { errorMode: config.frameErrorMode });
   await serveWebApp(app, config.webDir);
   return app;
 }
