@@ -5,6 +5,7 @@ import {
   type FetchArgs,
   type FetchBaseQueryError,
 } from '@reduxjs/toolkit/query/react';
+import { z } from 'zod';
 import type { Failure } from './model/failure';
 import { backendUrl } from './services/backend';
 import { files } from './services/files';
@@ -26,9 +27,12 @@ function failureOf(error: FetchBaseQueryError): Failure {
   return status >= 400 ? { kind: 'refused', status } : { kind: 'bad-data' };
 }
 
-export async function readJson(path: string): Promise<unknown> {
-  return JSON.parse((await files.readText(path)) ?? 'null');
-}
+/** A kept copy of something from the backend. One that is missing or damaged is undefined, and is asked for again. */
+export const readJson = <Value>(path: string, schema: z.ZodType<Value>): Promise<Value | undefined> =>
+  files
+    .readText(path)
+    .then((text) => (text === null ? undefined : schema.parse(JSON.parse(text))))
+    .catch(() => undefined);
 
 const baseQuery: BaseQueryFn<Request, unknown, Failure> = async (
   { keepAt, ...request },
@@ -42,7 +46,7 @@ const baseQuery: BaseQueryFn<Request, unknown, Failure> = async (
     return { data };
   }
   const failure = failureOf(error);
-  const kept = keepAt && failure.kind !== 'refused' && (await readJson(keepAt).catch(() => null));
+  const kept = keepAt && failure.kind !== 'refused' && (await readJson(keepAt, z.unknown()));
   return kept ? { data: kept } : { error: failure };
 };
 

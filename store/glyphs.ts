@@ -55,9 +55,7 @@ export const glyphsApi = api.injectEndpoints({
 
     glyph: build.query<Glyph, string>({
       async queryFn(id, _context, _options, send) {
-        const favourite = Glyph.safeParse(
-          await readJson(favouriteRecordPath('glyph', id)).catch(() => null),
-        ).data;
+        const favourite = await readJson(favouriteRecordPath('glyph', id), Glyph);
         if (favourite) return { data: favourite };
         const { data, error } = await send({ url: `/glyphs/${encodeURIComponent(id)}` });
         const glyph = Glyph.safeParse(data).data;

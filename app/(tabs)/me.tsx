@@ -1,10 +1,1 @@
-import { Screen } from '../../components/ui/Screen';
-import { common } from '../../store/model/text/common';
-
-export default function Route() {
-  return (
-    <Screen tab title={common.me}>
-      {null}
-    </Screen>
-  );
-}
+export { MeScreen as default } from '../../components/me/MeScreen';

@@ -1,10 +1,1 @@
-import { Screen } from '../../components/ui/Screen';
-import { common } from '../../store/model/text/common';
-
-export default function Route() {
-  return (
-    <Screen tab title={common.rubbings}>
-      {null}
-    </Screen>
-  );
-}
+export { RubbingsScreen as default } from '../../components/rubbings/RubbingsScreen';

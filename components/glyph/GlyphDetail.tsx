@@ -11,6 +11,7 @@ import type { Glyph } from '../../store/model/glyph';
 import { common, handOf, joined, scriptPhrase } from '../../store/model/text/common';
 import { dictionary, periodOf } from '../../store/model/text/dictionary';
 import { Interstitial } from '../membership/Interstitial';
+import { openRubbing } from '../rubbings/openRubbing';
 import { Button } from '../ui/Button';
 import { FavouriteStar } from '../ui/FavouriteStar';
 import { IconButton } from '../ui/IconButton';
@@ -47,11 +48,6 @@ export function GlyphDetail({ id }: { id: string }) {
 function originOf({ caption, format }: Glyph) {
   if (caption.typeface) return dictionary.fromTypeface;
   return format === 'hd' ? dictionary.unretouched : dictionary.traced;
-}
-
-function openSource({ workId, pageIndex, box }: Glyph) {
-  const mark = box && [box.x, box.y, box.w, box.h].join();
-  router.push({ pathname: '/rubbing/[id]', params: { id: workId, page: pageIndex, mark } });
 }
 
 function Versions({ opened }: { opened: Glyph }) {
@@ -111,7 +107,7 @@ function Versions({ opened }: { opened: Glyph }) {
           icon={BookOpen}
           label={dictionary.openSource}
           disabled={glyph.pageIndex === null}
-          onPress={() => openSource(glyph)}
+          onPress={() => openRubbing(glyph.workId, glyph.pageIndex, glyph.box)}
         />
       </View>
       <Interstitial />

@@ -14,7 +14,7 @@ import { Touchable } from '../ui/Touchable';
 import { fitInside } from '../ui/useSize';
 import type { Work } from './draw/filter/work';
 import { PixelView } from './PixelView';
-import { THUMBNAIL_SIDE, useThumbnail, type ThumbnailView } from './thumbnails';
+import { useThumbnail, type ThumbnailView } from './thumbnails';
 
 export interface Option {
   names: Localized;
@@ -29,25 +29,30 @@ interface Props {
   work: Work;
   view: ThumbnailView;
   options: Option[];
+  /** With no controls under it, a gallery has room for larger pictures. */
+  large?: boolean;
 }
 
 const RING = 4;
-const SQUARE = { width: THUMBNAIL_SIDE, height: THUMBNAIL_SIDE };
+const CAPTION_HEIGHT = 42;
 
-function Thumbnail({ work, view, option }: Omit<Props, 'options'> & { option: Option }) {
+function Thumbnail({ work, view, option, side }: Omit<Props, 'options'> & { option: Option; side: number }) {
   const locked = !useAppSelector(selectIsVip) && option.isVip;
-  const pixels = useThumbnail(work, option.shown, view);
+  const pixels = useThumbnail(work, option.shown, view, side);
+  const square = { width: side, height: side };
   return (
     <Touchable
       role="radio"
       aria-checked={option.chosen}
       label={locked ? joined(', ', option.names, mount.forMembers) : option.names}
       onPress={option.choose}
-      style={styles.option}
+      style={[styles.option, { width: side + 2 * RING + space.xs }]}
     >
       <View style={[styles.ring, option.chosen && styles.chosen]}>
-        <View style={[styles.picture, pixels && { backgroundColor: option.shown.wallColor ?? undefined }]}>
-          {pixels && <PixelView pixels={pixels} size={fitInside(pixels, SQUARE)} />}
+        <View
+          style={[styles.picture, square, pixels && { backgroundColor: option.shown.wallColor ?? undefined }]}
+        >
+          {pixels && <PixelView pixels={pixels} size={fitInside(pixels, square)} />}
         </View>
         {locked && <VipBadge style={styles.lock} />}
       </View>
@@ -65,17 +70,20 @@ function Thumbnail({ work, view, option }: Omit<Props, 'options'> & { option: Op
 }
 
 /** A strip of choices, each shown on the maker's own work. Only those in view are drawn. */
-export function Gallery({ work, view, options }: Props) {
+export function Gallery({ work, view, options, large }: Props) {
+  const side = large ? 132 : 72;
   const [first] = useState(() => Math.max(0, options.findIndex(({ chosen }) => chosen) - 1));
   return (
-    <View style={styles.gallery}>
+    <View style={{ height: side + 2 * RING + CAPTION_HEIGHT }}>
       <FlashList
         horizontal
         data={options}
         initialScrollIndex={first > 1 ? first : undefined}
-        drawDistance={THUMBNAIL_SIDE}
+        drawDistance={side}
         keyExtractor={({ names }) => names.en}
-        renderItem={({ item }) => <Thumbnail key={item.names.en} work={work} view={view} option={item} />}
+        renderItem={({ item }) => (
+          <Thumbnail key={item.names.en} work={work} view={view} option={item} side={side} />
+        )}
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.strip}
       />
@@ -84,13 +92,11 @@ export function Gallery({ work, view, options }: Props) {
 }
 
 const styles = StyleSheet.create({
-  gallery: { height: THUMBNAIL_SIDE + 2 * RING + 42 },
   strip: { paddingHorizontal: space.md - 2 },
-  option: { width: THUMBNAIL_SIDE + 2 * RING + space.xs, paddingHorizontal: 2, paddingTop: 6, gap: 2 },
+  option: { paddingHorizontal: 2, paddingTop: 6, gap: 2 },
   ring: { padding: RING - 2, borderWidth: 2, borderColor: 'transparent', borderRadius: radius.md },
   chosen: { borderColor: color.accent },
   picture: {
-    ...SQUARE,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',

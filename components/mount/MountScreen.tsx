@@ -115,7 +115,10 @@ function Studio({ project, work }: { project: Project; work: Work }) {
   );
   return (
     <Screen title={mount.title} actions={actions} onBack={() => goToStep(id, 'edit')}>
-      <View style={styles.stage} onLayout={onLayout}>
+      <View
+        style={[styles.stage, { backgroundColor: (trial ?? recipe).wallColor ?? color.sunken }]}
+        onLayout={onLayout}
+      >
         {viewport && <Preview work={work} recipe={trial ?? recipe} viewport={viewport} />}
       </View>
       {locked && (
@@ -143,7 +146,7 @@ function Studio({ project, work }: { project: Project; work: Work }) {
 
 const styles = StyleSheet.create({
   save: { marginLeft: space.xs },
-  stage: { flex: 1, backgroundColor: color.sunken },
+  stage: { flex: 1 },
   locked: {
     flexDirection: 'row',
     alignItems: 'center',

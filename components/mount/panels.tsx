@@ -65,7 +65,7 @@ function Suggested({ work, recipe, change }: PanelProps) {
       choose: () => change(choice),
     };
   });
-  return <Gallery work={work} view="whole" options={options} />;
+  return <Gallery large work={work} view="whole" options={options} />;
 }
 
 function Filters(props: PanelProps) {
@@ -123,6 +123,7 @@ function Frames(props: PanelProps) {
   const frames = [{ id: null, names: mount.noFrame, isVip: false }, ...FRAMES];
   return (
     <Gallery
+      large
       work={props.work}
       view="corner"
       options={optionsOf(props, 'frameId', frames, { ...closeUpOf(props.recipe), matWidthPct: 6 })}

@@ -8,8 +8,6 @@ import type { Work } from './draw/filter/work';
 import type { Pixels } from './draw/kit';
 import { renderMount } from './draw/mount';
 
-export const THUMBNAIL_SIDE = 72;
-
 function middleOf({ work }: Layout): Rect {
   const side = Math.min(work.width, work.height, 0.55 * Math.max(work.width, work.height));
   return { x: (work.width - side) / 2, y: (work.height - side) / 2, width: side, height: side };
@@ -32,18 +30,21 @@ function drawNext() {
 }
 
 /** Keeps its last picture until the next is drawn. */
-export function useThumbnail(work: Work, recipe: Recipe, view: ThumbnailView): Pixels | undefined {
+export function useThumbnail(
+  work: Work,
+  recipe: Recipe,
+  view: ThumbnailView,
+  side: number,
+): Pixels | undefined {
   const [pixels, setPixels] = useState<Pixels>();
   const key = JSON.stringify(recipe);
   useEffect(() => {
     const draw = () =>
-      setPixels(
-        renderMount(kit, work, JSON.parse(key), Math.round(THUMBNAIL_SIDE * PixelRatio.get()), VIEWS[view]),
-      );
+      setPixels(renderMount(kit, work, JSON.parse(key), Math.round(side * PixelRatio.get()), VIEWS[view]));
     waiting.add(draw);
     clearTimeout(timer);
     timer = setTimeout(drawNext, AFTER_PREVIEW_MS);
     return () => void waiting.delete(draw);
-  }, [key, view, work]);
+  }, [key, side, view, work]);
   return pixels;
 }

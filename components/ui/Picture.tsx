@@ -10,7 +10,7 @@ import { color } from './tokens';
 import { useWords, type Label } from './useWords';
 
 /** An address for a stored file: undefined while it is looked for, and null when it is not there. */
-export function useFileUri(path: string | undefined): string | null | undefined {
+function useFileUri(path: string | undefined): string | null | undefined {
   const [found, setFound] = useState<{ path: string; uri: string | null }>();
   useEffect(() => {
     if (!path) return;
@@ -26,7 +26,7 @@ export function useFileUri(path: string | undefined): string | null | undefined 
   return found?.path === path ? found.uri : undefined;
 }
 
-interface Props extends Pick<ImageProps, 'contentFit' | 'contentPosition' | 'onLoad' | 'allowDownscaling'> {
+interface Props extends Pick<ImageProps, 'contentFit' | 'allowDownscaling'> {
   /** A stored file, which is preferred. */
   file?: string;
   /** An address from the backend. */
@@ -34,10 +34,20 @@ interface Props extends Pick<ImageProps, 'contentFit' | 'contentPosition' | 'onL
   /** Left out where the control round the picture names it. */
   label?: Label;
   style?: StyleProp<ViewStyle>;
+  /** Where the placeholder goes, if not where the image would. */
+  missingStyle?: StyleProp<ViewStyle>;
 }
 
 /** An image that says "Offline" when it cannot be had, and tries again once the connection is back. */
-export function Picture({ file, url, label = '', style, contentFit = 'contain', ...rest }: Props) {
+export function Picture({
+  file,
+  url,
+  label = '',
+  style,
+  missingStyle = style,
+  contentFit = 'contain',
+  ...rest
+}: Props) {
   const say = useWords();
   const stored = useFileUri(file);
   const online = useAppSelector((state) => state.api.config.online);
@@ -47,7 +57,7 @@ export function Picture({ file, url, label = '', style, contentFit = 'contain', 
 
   if (uri === null || failed === attempt) {
     return (
-      <View style={[styles.missing, style]}>
+      <View style={[styles.missing, missingStyle]}>
         <Text preset="footnote" tone="muted">
           {common.offline}
         </Text>

@@ -8,7 +8,7 @@ import { color, radius, space } from './tokens';
 import { useWords } from './useWords';
 
 const SHOWN_MS = 4000;
-const ABOVE_TAB_BAR = 76;
+const ABOVE_CONTROLS = 132;
 
 export function Toast() {
   const dispatch = useAppDispatch();
@@ -25,7 +25,7 @@ export function Toast() {
 
   if (!toast) return null;
   return (
-    <View role="alert" style={[styles.toast, { bottom: bottom + ABOVE_TAB_BAR }]}>
+    <View role="alert" style={[styles.toast, { bottom: bottom + ABOVE_CONTROLS }]}>
       <Text preset="label" tone="inverse" center>
         {toast}
       </Text>

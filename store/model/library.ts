@@ -73,3 +73,7 @@ export const LibraryStatus = z.object({
   featured: z.array(Glyph).describe('A glyph each of twelve characters that the library is rich in'),
 });
 export type LibraryStatus = z.infer<typeof LibraryStatus>;
+
+/** All that the viewer needs. */
+export const Rubbing = z.object({ work: Work, pages: z.array(RubbingPage) });
+export type Rubbing = z.infer<typeof Rubbing>;

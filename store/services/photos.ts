@@ -4,7 +4,7 @@ import { files } from './files';
 
 /** Adds a stored PNG to the photo library. It asks only for the right to add, never to read. */
 export async function savePicture(path: string, _name: string): Promise<'saved' | 'denied'> {
-  if (!(await requestPermissionsAsync(true)).granted) return 'denied';
+  if (!(await requestPermissionsAsync(true, ['photo'])).granted) return 'denied';
   await Asset.create(await uriOf(path));
   return 'saved';
 }
