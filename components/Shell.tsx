@@ -7,6 +7,7 @@ import { useAppDispatch } from '../store/hooks';
 import { useProjectsUpkeep } from './frame/useProjectsUpkeep';
 import { useMembershipUpkeep } from './membership/useMembershipUpkeep';
 import { useRubbingsUpkeep } from './rubbings/useRubbingsUpkeep';
+import { usePageLanguage } from './ui/usePageLanguage';
 import { Toast } from './ui/Toast';
 import { color, SERIF } from './ui/tokens';
 
@@ -15,6 +16,7 @@ export function Shell() {
   const dispatch = useAppDispatch();
   useFonts({ [SERIF]: require('../assets/fonts/DeskSerif.ttf') });
   useEffect(() => dispatch(watchConnection()), [dispatch]);
+  usePageLanguage();
   useMembershipUpkeep();
   useProjectsUpkeep();
   useRubbingsUpkeep();

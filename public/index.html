@@ -27,5 +27,8 @@
   <body>
     <noscript>This app needs JavaScript.</noscript>
     <div id="root"></div>
+    <script>
+      addEventListener('load', () => navigator.serviceWorker?.register('/sw.js').catch(() => {}));
+    </script>
   </body>
 </html>

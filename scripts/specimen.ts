@@ -1,14 +1,11 @@
 import sharp, { type Sharp } from 'sharp';
-import { openTypeface, typeset, TYPEFACES } from '../server/library/typefaces';
-
-const fontOf = (id: string) =>
-  openTypeface(TYPEFACES.find(({ work }) => work.id === `typeface-${id}`)?.file ?? id);
+import { typefaceNamed, typeset } from '../server/library/typefaces';
 
 /** A work set in a built-in typeface, with a seal, as SVG of this size. */
 export function specimenSvg(typeface: string, text: string, rows: number, paper = '#f1ede4') {
   const cell = 400;
-  const { width, height, paths } = typeset(fontOf(typeface), text, rows, cell, 0.42 * cell);
-  const seal = typeset(fontOf('yuji-syuku'), '墨縁', 2, 44, 5);
+  const { width, height, paths } = typeset(typefaceNamed(typeface), text, rows, cell, 0.42 * cell);
+  const seal = typeset(typefaceNamed('yuji-syuku'), '墨縁', 2, 44, 5);
   const stamp = `<g transform="translate(62 ${height - 250})"><rect width="${seal.width}" height="${seal.height}" rx="5" fill="#b8342a"/><g fill="${paper}">${seal.paths}</g></g>`;
   return {
     width,

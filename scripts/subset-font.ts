@@ -18,7 +18,7 @@ const range = (first: number, last: number) =>
   String.fromCodePoint(...Array.from({ length: last - first + 1 }, (_, index) => first + index));
 
 async function main() {
-  const used = ['store/model', 'assets'].map(textUnder).join('');
+  const used = ['store/model', 'server/library', 'assets/packs'].map(textUnder).join('');
   const latin = range(0x20, 0x17f) + range(0x1cd, 0x1dc) + range(0x2013, 0x201d);
   const text = latin + used + Converter({ from: 't', to: 'cn' })(used);
   const font = await subsetFont(readFileSync(path.join(noto, '500Medium/NotoSerifSC_500Medium.ttf')), text, {

@@ -8,7 +8,7 @@ import zlib from 'node:zlib';
 const root = path.join(__dirname, '..');
 const dist = path.join(root, 'dist');
 const STAMP = '.sources-hash';
-const SOURCES = ['app', 'components', 'store', 'public', 'assets/fonts'];
+const SOURCES = ['app', 'components', 'store', 'public', 'assets/fonts', 'assets/brand'];
 
 async function filesUnder(folder: string): Promise<string[]> {
   const entries = await fs.readdir(folder, { recursive: true, withFileTypes: true });
@@ -29,7 +29,7 @@ async function writeServiceWorker(folder: string) {
   const { generateSW } = await import('workbox-build');
   await generateSW({
     globDirectory: folder,
-    globPatterns: ['index.html', '_expo/**/*.{js,css}', 'assets/**/*.ttf'],
+    globPatterns: ['index.html', '_expo/**/*.{js,css}', 'assets/**/*.ttf', 'favicon.ico'],
     globIgnores: [],
     maximumFileSizeToCacheInBytes: 10_000_000,
     swDest: path.join(folder, 'sw.js'),

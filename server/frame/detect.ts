@@ -10,8 +10,8 @@ import { refined } from './refine';
 
 const SEARCH_SIDE = 440;
 const REFINE_SIDE = 1500;
-/** The score at which an outline is as likely wrong as right. */
-const DOUBTFUL = 1.05;
+/** Below this score no outline is offered: a wrong one misleads more than none. */
+const DOUBTFUL = 1.15;
 const UNSURE: Detection = { corners: null, confidence: 0 };
 
 /** Starts a clockwise outline at the side that runs most nearly to the right. */

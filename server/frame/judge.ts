@@ -65,8 +65,8 @@ export function judge(lab: Raster, { quad, score }: Outline): number {
   const outers = flanks.map(({ outer }) => medianColor(outer));
   const desk = outers.map(([lightness]) => lightness).sort((a, b) => a - b)[1]!;
   const folded =
-    paper[0] > desk + 20 &&
-    outers.some((outer) => hueGap(outer, paper) < 9 && outer[0] > desk + 0.5 * (paper[0] - desk));
+    paper[0] > desk + 30 &&
+    outers.some((outer) => hueGap(outer, paper) < 6 && outer[0] > desk + 0.5 * (paper[0] - desk));
   const skew = Math.min(
     ...[24, 34, 55].map((lens) => Math.abs(sheetBehind(quad, lab.width, lab.height, lens).skew)),
   );
@@ -78,7 +78,7 @@ export function judge(lab: Raster, { quad, score }: Outline): number {
     0.2 * Math.min(...parted) +
     0.3 * Math.min(0.7, meanOf(interior, likePaper)) +
     0.15 * Math.max(paler, 2 * dyed - 1) -
-    0.3 * Number(folded) -
+    0.2 * Number(folded) -
     1.2 * Math.max(0, skew - 0.04) -
     1.2 * Math.max(0, covered - 0.1) -
     1.1 * Math.max(0, offCentre - 0.17)

@@ -12,10 +12,10 @@ import { parseCorners, parseFocal, readUpload, UPLOAD_LIMITS } from './upload';
 import type { Job, Outcome } from './worker';
 
 /** Half the cores, at a low priority, leave the rest for look-ups. */
-export const WORKERS = Math.max(1, availableParallelism() >> 1);
+export const WORKERS = Math.min(6, Math.max(1, availableParallelism() >> 1));
 /** Uploads being received, waiting or worked on. Each may hold 25 MB. */
 export const MOST_IN_HAND = 8 * WORKERS;
-export const UPLOADS_A_MINUTE = 120;
+const UPLOADS_A_MINUTE = 120;
 const TIMEOUT_MS = 30_000;
 const IDLE_MS = 300_000;
 

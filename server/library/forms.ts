@@ -39,6 +39,8 @@ function linksOf(pairs: Pair[]): (char: string) => string[] {
 }
 
 const everyday = everydayTraditional();
+export const isEveryday = (char: string): boolean => everyday.has(char);
+
 const regional = [...pairsOf(taiwan), ...pairsOf(hongKong)];
 const variantPairs = [
   ...regional.filter((pair) => !NOT_VARIANTS.has(pair.join(''))),
@@ -69,5 +71,5 @@ export function formsOf(char: string): string[] {
   return [...new Set([...full, ...full.flatMap(shortFormsOf)])];
 }
 
-/** Every character that may find a label. */
+/** The characters that have other forms. */
 export const linkedChars = (): string[] => [...shortPairs, ...variantPairs].flat();

@@ -1,8 +1,15 @@
 import { Converter } from 'opencc-js';
 import { pinyin } from 'pinyin-pro';
 import type { Localized } from '../../store/model/language';
+import { isEveryday } from './forms';
 
 export const simplified = Converter({ from: 't', to: 'cn' });
+
+const converted = Converter({ from: 'cn', to: 'tw' });
+
+/** Characters that are traditional in their own right stay: 范 and 于 are surnames, not 範 and 於. */
+export const traditional = (name: string): string =>
+  [...converted(name)].map((char, at) => (isEveryday([...name][at] ?? '') ? [...name][at] : char)).join('');
 
 /** A pack's own pinyin wins over this: surnames are read rightly, but some given names are not. */
 export const pinyinOf = (name: string): string =>

@@ -92,6 +92,9 @@ export const TYPEFACES = [
 
 export const openTypeface = (file: string) => openSync(require.resolve(file)) as Font;
 
+export const typefaceNamed = (id: string) =>
+  openTypeface(TYPEFACES.find(({ work }) => work.id === `typeface-${id}`)?.file ?? id);
+
 /** Null where the typeface has no such character. */
 export function typefaceOutline(font: Font, char: string): string | null {
   const code = char.codePointAt(0) ?? 0;

@@ -72,7 +72,7 @@ const HANDSCROLL = 2.5;
 /** The share of the screen's width that a marked glyph is brought to. */
 const MARK_SHARE = 0.3;
 
-/** A marked glyph opens in the middle of the screen, and a handscroll at its right end, where it begins. */
+/** A marked glyph opens in the middle of the screen, and a handscroll at the right, where its writing begins. */
 export function openingZoom(page: RubbingPage, limits: ZoomLimits, mark?: Box): Zoom {
   const { viewport, content, maxScale } = limits;
   const fitted = content.width / page.width;
@@ -87,7 +87,9 @@ export function openingZoom(page: RubbingPage, limits: ZoomLimits, mark?: Box): 
       limits,
     );
   }
-  return page.width > HANDSCROLL * page.height
-    ? panBy(capped(viewport.height / content.height), -Infinity, 0, limits)
-    : UNZOOMED;
+  if (page.width <= HANDSCROLL * page.height) return UNZOOMED;
+  const zoom = capped(viewport.height / content.height);
+  const [first] = page.marks;
+  const start = first ? first.x + 2 * first.w : page.width;
+  return panBy(zoom, viewport.width / 2 - (start - page.width / 2) * fitted * zoom.scale, 0, limits);
 }

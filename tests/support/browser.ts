@@ -81,3 +81,20 @@ export const swipe = (target: Locator, dx: number) =>
     { x: -dx / 2, y: 0 },
     { x: dx / 2, y: 0 },
   ]);
+
+export async function search(page: Page, text: string) {
+  await page.getByRole('searchbox').fill(text);
+  await page.keyboard.press('Enter');
+}
+
+export async function hold(page: Page, { x, y }: Point, whileHeld = () => page.waitForTimeout(900)) {
+  await page.mouse.move(x, y);
+  await page.mouse.down();
+  await whileHeld();
+  await page.mouse.up();
+}
+
+export async function subscribe(page: Page) {
+  await radio(page, /^Monthly/).click();
+  await button(page, 'Subscribe').click();
+}

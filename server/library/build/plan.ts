@@ -36,7 +36,7 @@ function keyOf(job: Job): string {
   return sha256Of(JSON.stringify([RECIPE_VERSION, job, size, job.kind === 'image' && mtimeMs])).slice(0, 24);
 }
 
-function addPack(plan: Plan, pack: Pack, { images }: PackPlace, dataDir: string | null) {
+function addPack(plan: Plan, pack: Pack, { images }: PackPlace, dataDir: string) {
   const { folder } = pack;
   plan.faults = plan.faults.concat(pack.faults);
   if (pack.faults.some(({ fatal }) => fatal)) return;
@@ -58,7 +58,7 @@ function addPack(plan: Plan, pack: Pack, { images }: PackPlace, dataDir: string 
     if (!work) return;
     const page = 'index' in row ? row : undefined;
     const pinned =
-      dataDir && page?.url && page.sha256
+      page?.url && page.sha256
         ? { url: page.url, sha256: page.sha256, saveAs: path.join(dataDir, 'downloads', page.sha256) }
         : undefined;
     try {
@@ -99,10 +99,10 @@ const emptyPlan = (): Plan => ({
   missing: [],
 });
 
-/** One pack alone, with no downloads. */
+/** One pack alone. */
 export function planPack(folder: string): Plan {
   const plan = emptyPlan();
-  addPack(plan, readPack(folder), { folder, images: folder }, null);
+  addPack(plan, readPack(folder), { folder, images: folder }, folder);
   return plan;
 }
 

@@ -24,6 +24,8 @@ export interface Analysis {
   grain: number;
 }
 
+const PALEST_BLACK = 0.42;
+
 const lightnessAt = (data: Uint8Array, cell: number) =>
   (data[4 * cell]! + data[4 * cell + 1]! + data[4 * cell + 2]!) / 765;
 
@@ -53,7 +55,11 @@ function hasPaleWriting({ palest, mean, darkest }: Survey): boolean {
   const of = ({ data }: Pixels) => quantilesOf(count, (cell) => lightnessAt(data, cell));
   const usual = of(mean)(0.5);
   const [high, low] = [of(palest)(0.985), of(darkest)(0.015)];
-  return high - usual > Math.max(0.06, 1.25 * (usual - low)) && usual < 0.62 * high ? true : usual < 0.14;
+  const paler = high - usual > Math.max(0.06, 1.25 * (usual - low)) && usual < 0.62 * high;
+  if (paleKindOf(colorBetween(mean, 0.3, 0.6)) !== 'red') return paler || usual < 0.14;
+  // Couplet paper is often printed in gold, so gold is the writing only where there is no ink.
+  const redOf = ({ data }: Pixels) => quantilesOf(count, (cell) => data[4 * cell]! / 255);
+  return paler && (usual < 0.2 || redOf(darkest)(0.015) > 0.6 * redOf(mean)(0.5));
 }
 
 function cellsOf({ data, width, height }: Pixels, negative: boolean): Cells {
@@ -121,6 +127,13 @@ function paleKindOf(color: Rgb): Ground['kind'] {
   return saturation > cast ? 'tinted' : 'white';
 }
 
+/** Couplets are written in full ink and rubbings are dim, so both are stretched; elsewhere pale ink stays pale. */
+function blackOf(kind: Ground['kind'], deepest: number): number {
+  if (kind === 'dark') return Math.min(0.75, deepest + 0.04);
+  if (kind === 'red') return Math.min(0.6, deepest + 0.14);
+  return deepest < PALEST_BLACK ? deepest : Math.max(0.1, 3 * PALEST_BLACK - 2 * deepest);
+}
+
 /** The one look that a work gets in JavaScript. All else is done by shaders. */
 export function analyse(survey: Survey): Analysis {
   const dark = hasPaleWriting(survey);
@@ -128,14 +141,18 @@ export function analyse(survey: Survey): Analysis {
   const cells = cellsOf(bare, dark);
   const paper = paperCells(cells);
   const light = lightOf(cells, paper);
-  const reflected = ({ data }: Pixels, cell: number) =>
-    Math.abs(Number(dark) - lightnessAt(data, cell)) / (lightnessAt(light.data, cell) + 1e-3);
+
   const lit = colorBetween(light, 0.6, 0.9);
   const color = dark ? (lit.map((channel) => 1 - channel) as Rgb) : lit;
+  const kind = dark ? 'dark' : paleKindOf(color);
+  // Wet ink is as light as red paper, but never as red.
+  const toneAt = kind === 'red' ? (data: Uint8Array, cell: number) => data[4 * cell]! / 255 : lightnessAt;
+  const reflected = ({ data }: Pixels, cell: number) =>
+    Math.abs(Number(dark) - toneAt(data, cell)) / (toneAt(light.data, cell) + 1e-3);
   const deepest = quantilesOf(paper.length, (cell) => reflected(inked, cell))(0.01);
   return {
     ground: {
-      kind: dark ? 'dark' : paleKindOf(color),
+      kind,
       color,
       writing: colorBetween(survey.palest, 0.95, 0.995),
     },
@@ -144,12 +161,7 @@ export function analyse(survey: Survey): Analysis {
       light,
       (cell) => reflected(inked, cell) < 0.5 + 0.3 * deepest || reflected(survey.mean, cell) < 0.91,
     ),
-    // With no deep ink to go by, pale ink stays pale.
-    black: dark
-      ? Math.min(0.75, deepest + 0.04)
-      : deepest < 0.42
-        ? deepest
-        : Math.max(0.1, 0.42 - 2 * (deepest - 0.42)),
+    black: blackOf(kind, deepest),
     grain: quantilesOf(paper.length, (cell) => (paper[cell] ? 1 - reflected(inked, cell) : NaN))(0.25),
   };
 }

@@ -75,7 +75,7 @@ half4 main(float2 p) {
   float colour = readsColour * smoothstep(0.03 + 0.3 * toe, 0.1 + 0.6 * toe, (most - least) * (1.0 + 0.5 * red) * smoothstep(0.1, 0.45, most));
   // A faint impression is a thin layer of the same paste, so it is given back the paste's warmth.
   through.r += red * 0.35 * (1.0 - through.r) * smoothstep(0.35, 0.7, most);
-  float kept = colour * max(keepColour, keepSeals * red);
+  float kept = colour * max(keepColour, keepSeals * red * smoothstep(0.22, 0.4, most - least));
   // On a dark ground a seal is read from the photograph itself.
   float3 excess = photo - groundColor;
   float stamp = negative * keepSeals * smoothstep(0.1, 0.24, excess.r - max(excess.g, excess.b)) * smoothstep(0.72, 0.55, photo.g / max(photo.r, 0.01));

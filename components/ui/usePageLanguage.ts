@@ -1,0 +1,2 @@
+/** Only a browser has a page to label. */
+export function usePageLanguage(): void {}
