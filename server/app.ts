@@ -2,7 +2,7 @@ import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import swagger from '@fastify/swagger';
 import fastify, { type FastifyRequest } from 'fastify';
-import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import { version } from '../package.json';
 import type { Config } from './config';
 import { answerError } from './errors';
@@ -15,7 +15,12 @@ import { rubbingRoutes } from './routes/rubbings';
 import { serveWebApp } from './routes/web';
 
 /** Outlines are digits with few repeats: higher levels cost three times as much, and save a tenth. */
-export const COMPRESSION = { encodings: ['gzip' as const], zlibOptions: { level: 1, chunkSize: 128 * 1024 } };
+export const COMPRESSION = {
+  encodings: ['gzip' as const],
+  zlibOptions: { level: 1, chunkSize: 128 * 1024 },
+  // A look-up then leaves in one write, so a replica that is killed never sends half of one.
+  syncThreshold: 512 * 1024,
+};
 
 /** A log names the route alone: an address holds what the user looked up. */
 const logged = ({ method, routeOptions }: FastifyRequest) => ({ method, url: routeOptions.url });
@@ -27,9 +32,10 @@ export async function buildApp(config: Config, shelf: Shelf) {
     frameworkErrors: answerError,
     routerOptions: { maxParamLength: 200 },
   });
+  // Replies are held to their schemas by the type checker, not again at every request.
   app
     .setValidatorCompiler(validatorCompiler)
-    .setSerializerCompiler(serializerCompiler)
+    .setSerializerCompiler(() => JSON.stringify)
     .setErrorHandler(answerError);
   app.addHook('onClose', () => shelf.close());
 

@@ -1,14 +1,13 @@
 import Columns2 from 'lucide-react-native/icons/columns-2';
-import { useEffect } from 'react';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { pruneKeptLookups, useLookUpQuery } from '../../store/glyphs';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { useCalligraphersQuery } from '../../store/library';
 import { FORMATS, ScriptChoice } from '../../store/model/glyph';
+import type { Calligrapher } from '../../store/model/library';
 import { cleanQuery } from '../../store/model/query';
 import { common, libraryNames, scriptNames } from '../../store/model/text/common';
 import { dictionary } from '../../store/model/text/dictionary';
-import { searchRemembered } from '../../store/recents';
 import { searched, selectSearch } from '../../store/search';
 import { Chip, ChipRow } from '../ui/Chip';
 import { IconButton } from '../ui/IconButton';
@@ -22,6 +21,7 @@ import { CompareBar } from './CompareBar';
 import { MasterChips } from './MasterChips';
 import { Results } from './Results';
 import { SearchBox } from './SearchBox';
+import { useResults } from './useResults';
 import { useSelection } from './useSelection';
 import { Welcome } from './Welcome';
 
@@ -36,38 +36,37 @@ function QueryNotice() {
   );
 }
 
+const ScriptChips = memo(function ScriptChips() {
+  const dispatch = useAppDispatch();
+  const chosen = useAppSelector((state) => state.search.script);
+  return (
+    <ChipRow>
+      {ScriptChoice.options.map((script) => (
+        <Chip
+          key={script}
+          label={scriptNames[script]}
+          selected={script === chosen}
+          onPress={() => dispatch(searched({ script }))}
+        />
+      ))}
+    </ChipRow>
+  );
+});
+
+const NOBODY: Calligrapher[] = [];
+
 export function DictionaryScreen() {
   const dispatch = useAppDispatch();
   const search = useAppSelector(selectSearch);
-  const { data, currentData, error, isFetching, refetch } = useLookUpQuery(search, { skip: !search.query });
-  const { data: directory = [] } = useCalligraphersQuery();
+  const { results, error, refetch } = useResults(search);
+  const { data: directory = NOBODY } = useCalligraphersQuery();
   const selection = useSelection();
-
-  const found = currentData !== undefined;
-  useEffect(() => {
-    if (!found) return;
-    dispatch(searchRemembered({ ...search, searchedAt: new Date().toISOString() }));
-    dispatch(pruneKeptLookups());
-  }, [dispatch, found, search]);
 
   function body() {
     if (!search.query) return <Welcome />;
-    if (currentData) {
-      return (
-        <Results
-          search={search}
-          lookups={currentData}
-          directory={directory}
-          selection={selection}
-          onRetry={refetch}
-        />
-      );
-    }
-    return error && !isFetching ? (
-      <Failed error={error} onRetry={refetch} offline={dictionary.offline} />
-    ) : (
-      <Loading />
-    );
+    if (results)
+      return <Results {...results} directory={directory} selection={selection} onRetry={refetch} />;
+    return error ? <Failed error={error} onRetry={refetch} offline={dictionary.offline} /> : <Loading />;
   }
 
   const actions = (
@@ -82,7 +81,7 @@ export function DictionaryScreen() {
         icon={Columns2}
         label={dictionary.select}
         tone={selection.glyphs ? 'accent' : 'text'}
-        disabled={!found && !selection.glyphs}
+        disabled={!results && !selection.glyphs}
         onPress={selection.glyphs ? selection.end : selection.begin}
       />
     </>
@@ -92,19 +91,8 @@ export function DictionaryScreen() {
     <Screen tab title={common.dictionary} actions={actions}>
       <SearchBox />
       <QueryNotice />
-      <ChipRow>
-        {ScriptChoice.options.map((script) => (
-          <Chip
-            key={script}
-            label={scriptNames[script]}
-            selected={script === search.script}
-            onPress={() => dispatch(searched({ script }))}
-          />
-        ))}
-      </ChipRow>
-      {search.query !== '' && (
-        <MasterChips lookups={(isFetching ? data : currentData) ?? []} directory={directory} />
-      )}
+      <ScriptChips />
+      {search.query !== '' && <MasterChips lookups={results?.lookups} directory={directory} />}
       <BuildProgress />
       {body()}
       {selection.glyphs && <CompareBar glyphs={selection.glyphs} onCancel={selection.end} />}

@@ -1,5 +1,5 @@
 import Search from 'lucide-react-native/icons/search';
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import type { Calligrapher } from '../../store/model/library';
 import { masterChoices, type Lookup, type MasterChoice } from '../../store/model/lookup';
@@ -26,17 +26,18 @@ export function foremost(choices: MasterChoice[], most: number, chosenId?: strin
   return choices.filter((choice) => kept.has(choice) || choice.master.id === chosenId);
 }
 
-export function MasterChips({ lookups, directory }: { lookups: Lookup[]; directory: Calligrapher[] }) {
+export const MasterChips = memo(function MasterChips({
+  lookups,
+  directory,
+}: {
+  lookups?: Lookup[];
+  directory: Calligrapher[];
+}) {
   const dispatch = useAppDispatch();
   const chosenId = useAppSelector((state) => state.search.calligrapherId);
   const [typed, setTyped] = useState<string | null>(null);
   const choices = useMemo(
-    () =>
-      masterChoices(
-        lookups.flatMap(({ page }) => page ?? []),
-        directory,
-        chosenId,
-      ),
+    () => masterChoices(lookups?.flatMap(({ page }) => page ?? []) ?? [], directory, chosenId),
     [chosenId, directory, lookups],
   );
 
@@ -75,4 +76,4 @@ export function MasterChips({ lookups, directory }: { lookups: Lookup[]; directo
       )}
     </>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, useMemo, useRef } from 'react';
+import { memo, useCallback, useLayoutEffect, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useMoreGlyphsMutation } from '../../store/glyphs';
 import { useAppDispatch } from '../../store/hooks';
@@ -66,13 +66,14 @@ function More({ search, char, section }: { search: Search; char: string; section
   );
 }
 
-export function Results({ search, lookups, directory, selection, onRetry }: Props) {
+export const Results = memo(function Results({ search, lookups, directory, selection, onRetry }: Props) {
   const dispatch = useAppDispatch();
   const list = useRef<FlashListRef<ResultRow>>(null);
   const { columns, side } = useTileGrid();
   const rows = useMemo(() => resultRows(lookups, columns), [columns, lookups]);
   const open = useCallback((glyph: Glyph) => dispatch(openGlyph(glyph)), [dispatch]);
   const { glyphs: chosen, toggle } = selection;
+  useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [search]);
 
   function renderRow({ item: row }: { item: ResultRow }) {
     switch (row.kind) {
@@ -140,8 +141,7 @@ export function Results({ search, lookups, directory, selection, onRetry }: Prop
         </View>
       )}
       <FlashList
-        // A new search starts at the top.
-        key={JSON.stringify(search)}
+        drawDistance={side}
         ref={list}
         data={rows}
         renderItem={renderRow}
@@ -152,7 +152,7 @@ export function Results({ search, lookups, directory, selection, onRetry }: Prop
       />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   heading: {

@@ -1,23 +1,17 @@
-import { useState } from 'react';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { joined } from '../../store/model/text/common';
 import { Text } from '../ui/Text';
 import { space } from '../ui/tokens';
 import { Touchable } from '../ui/Touchable';
-import { TimePicker, type TimeFieldProps } from './TimePicker';
+import { pickerProps, type TimeFieldProps } from './timePicker';
 
-/** Android's picker is a dialog, which opens when it is rendered. */
-export function TimeField(props: TimeFieldProps) {
-  const [open, setOpen] = useState(false);
-  return (
-    <>
-      <Touchable
-        label={joined(', ', props.label, props.value)}
-        onPress={() => setOpen(true)}
-        style={{ padding: space.md }}
-      >
-        <Text tone="accent">{props.value}</Text>
-      </Touchable>
-      {open && <TimePicker {...props} onClose={() => setOpen(false)} />}
-    </>
-  );
-}
+/** Android's picker is a dialog. As a component it would go back to the saved time at every render. */
+export const TimeField = (props: TimeFieldProps) => (
+  <Touchable
+    label={joined(', ', props.label, props.value)}
+    onPress={() => DateTimePickerAndroid.open(pickerProps(props))}
+    style={{ padding: space.md }}
+  >
+    <Text tone="accent">{props.value}</Text>
+  </Touchable>
+);

@@ -1,2 +1,6 @@
-// On iOS the picker is a control that stays in its row.
-export { TimePicker as TimeField } from './TimePicker';
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { pickerProps, type TimeFieldProps } from './timePicker';
+
+export const TimeField = (props: TimeFieldProps) => (
+  <DateTimePicker testID="time-picker" themeVariant="light" {...pickerProps(props)} />
+);

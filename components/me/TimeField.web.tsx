@@ -1,6 +1,6 @@
 import { color, TOUCH, type } from '../ui/tokens';
 import { useWords } from '../ui/useWords';
-import type { TimeFieldProps } from './TimePicker';
+import type { TimeFieldProps } from './timePicker';
 
 const style = {
   height: TOUCH,

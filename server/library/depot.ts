@@ -21,6 +21,11 @@ export class Depot {
       CREATE TABLE IF NOT EXISTS jobs (key TEXT PRIMARY KEY, result TEXT NOT NULL) WITHOUT ROWID;`);
     this.statements = {
       file: this.database.prepare('SELECT content FROM files WHERE name = ?').raw(),
+      outlines: this.database
+        .prepare(
+          `SELECT group_concat(coalesce((SELECT content FROM files WHERE name = wanted.value), ''), '|') FROM json_each(?) AS wanted`,
+        )
+        .raw(),
       job: this.database.prepare('SELECT result FROM jobs WHERE key = ?').raw(),
       putFile: this.database.prepare('INSERT OR IGNORE INTO files VALUES (?, ?)'),
       putJob: this.database.prepare('INSERT OR REPLACE INTO jobs VALUES (?, ?)'),
@@ -29,6 +34,10 @@ export class Depot {
 
   file(name: string): Buffer | undefined {
     return (this.statements.file.get(name) as [Buffer] | undefined)?.[0];
+  }
+
+  outlines(names: string[]): string[] {
+    return (this.statements.outlines.get(JSON.stringify(names)) as [string | null])[0]?.split('|') ?? [];
   }
 
   result<Result>(key: string): Result | undefined {

@@ -24,7 +24,10 @@ export class Library {
     this.summary = parsed<Summary>(select('json FROM summary').get()) as Summary;
     this.statements = {
       entry: select('vector, hd FROM entries WHERE char = ?'),
-      byRow: select('json FROM glyphs WHERE row = ?'),
+      // One call for a whole page: crossing into SQLite costs more than the reading.
+      byRows: select(
+        `'[' || group_concat((SELECT json FROM glyphs WHERE row = wanted.value)) || ']' FROM json_each(?) AS wanted`,
+      ),
       byId: select('json FROM glyphs WHERE id = ?'),
       pages: select('json FROM pages WHERE work = ?'),
     };
@@ -53,13 +56,14 @@ export class Library {
     return { vector: integers(vector), hd: integers(hd) };
   }
 
-  glyphAt(row: number, format: Format): Glyph | undefined {
-    return this.glyphOf(parsed(this.statements.byRow.get(row)), format);
+  glyphsAt(rows: number[], format: Format): Glyph[] {
+    return this.glyphsOf(parsed(this.statements.byRows.get(JSON.stringify(rows))) ?? [], format);
   }
 
   glyph(id: string): Glyph | undefined {
     const [, written = '', format] = /^(.+)-(vector|hd)$/.exec(id) ?? [];
-    return this.glyphOf(parsed(this.statements.byId.get(written)), format as Format);
+    const stored = parsed<StoredGlyph>(this.statements.byId.get(written));
+    return stored && this.glyphsOf([stored], format as Format)[0];
   }
 
   work(id: string): Work | undefined {
@@ -80,31 +84,29 @@ export class Library {
     this.depot.close();
   }
 
-  private glyphOf(stored: StoredGlyph | undefined, format: Format): Glyph | undefined {
+  private glyphsOf(stored: StoredGlyph[], format: Format): Glyph[] {
     const vector = format === 'vector';
-    const file = vector ? stored?.outline : stored?.cut;
-    const work = stored && this.summary.works[stored.work];
-    if (!file || !work) return undefined;
-    return {
-      id: `${stored.id}-${format}`,
-      char: stored.char,
-      script: work.script,
-      calligrapherId: work.calligrapherId,
-      workId: work.id,
-      pageIndex: stored.pageIndex,
-      box: stored.box,
-      format,
-      assetUrl: imageUrl(file),
-      width: vector ? OUTLINE_SIDE : stored.width,
-      height: vector ? OUTLINE_SIDE : stored.height,
-      outline: vector ? (this.depot.file(file)?.toString('latin1') ?? null) : null,
-      caption: {
-        master: work.master,
-        work: work.titles,
-        dynasty: dynastyOf(work.dynasty).names,
-        attributed: work.attributed,
-        typeface: work.typeface,
-      },
-    };
+    const outlines = vector ? this.depot.outlines(stored.map(({ outline }) => outline ?? '')) : [];
+    return stored.flatMap(({ id, char, work: place, pageIndex, box, outline, cut, width, height }, at) => {
+      const file = vector ? outline : cut;
+      const work = this.summary.works[place];
+      if (!file || !work) return [];
+      const { master, titles, dynasty, attributed, typeface } = work;
+      return {
+        id: `${id}-${format}`,
+        char,
+        script: work.script,
+        calligrapherId: work.calligrapherId,
+        workId: work.id,
+        pageIndex,
+        box,
+        format,
+        assetUrl: imageUrl(file),
+        width: vector ? OUTLINE_SIDE : width,
+        height: vector ? OUTLINE_SIDE : height,
+        outline: outlines[at] ?? null,
+        caption: { master, work: titles, dynasty: dynastyOf(dynasty).names, attributed, typeface },
+      };
+    });
   }
 }

@@ -47,9 +47,8 @@ export function lookUp(library: Library, question: Question): GlyphPage {
   const entry = library.entry(question.char);
   const { rows, scripts, masters } = sift(entry[format], works, question);
   const all = dealt(Object.values(rows));
-  const items = all
-    .slice(offset, offset + PAGE_SIZE)
-    .flatMap((row) => library.glyphAt(row, format) ?? [])
+  const items = library
+    .glyphsAt(all.slice(offset, offset + PAGE_SIZE), format)
     .sort((a, b) => SCRIPTS.indexOf(a.script) - SCRIPTS.indexOf(b.script));
   return {
     items,

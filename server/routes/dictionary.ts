@@ -37,8 +37,15 @@ export const dictionaryRoutes: FastifyPluginAsyncZod<{ shelf: Shelf }> = async (
     { schema: { summary: 'What the library holds and lacks', response: replies(LibraryStatus) } },
     async () => {
       const { library, building } = shelf;
-      const featured = library.summary.featured.flatMap((row) => library.glyphAt(row, 'vector') ?? []);
-      return { ...library.summary, building, featured };
+      const { version, missing, historical, typeface, featured } = library.summary;
+      return {
+        version,
+        building,
+        missing,
+        historical,
+        typeface,
+        featured: library.glyphsAt(featured, 'vector'),
+      };
     },
   );
 

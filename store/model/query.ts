@@ -2,7 +2,7 @@ import type { Localized } from './language';
 
 export const QUERY_LIMIT = 8;
 
-const IDEOGRAPH = /[\p{Unified_Ideograph}〇]/gu;
+const IDEOGRAPH = /[〇\u3400-\u4dbf\u4e00-\u9fff\uf900-\ufaff\u{20000}-\u{3ffff}]/gu;
 
 export interface CleanQuery {
   /** At most eight, each once, in the order typed. */

@@ -2,9 +2,9 @@ import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { shareAsync } from 'expo-sharing';
 import { files } from './files';
 
-/** Adds a stored PNG to the photo library. It asks only for the right to add, never to read. */
+/** Adds a stored PNG to the photo library. It asks only to add: Expo Go on Android throws if any right to read is named. */
 export async function savePicture(path: string, _name: string): Promise<'saved' | 'denied'> {
-  if (!(await requestPermissionsAsync(true, ['photo'])).granted) return 'denied';
+  if (!(await requestPermissionsAsync(true, [])).granted) return 'denied';
   await Asset.create(await uriOf(path));
   return 'saved';
 }

@@ -1,3 +1,4 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 import { localDate } from '../../store/model/reminders';
@@ -10,8 +11,14 @@ import { device } from '../support/native/device';
 it('check 5: each day’s notification names its own work, and a tap opens it once', async () => {
   await launch('/me');
   await press('Daily push', 'switch');
-  if (Platform.OS === 'android') await press('Push time, 08:00');
-  fireEvent(await screen.findByTestId('time-picker'), 'valueChange', {}, new Date(2027, 0, 1, 23, 59));
+  const late = new Date(2027, 0, 1, 23, 59);
+  if (Platform.OS === 'ios') fireEvent(await screen.findByTestId('time-picker'), 'valueChange', {}, late);
+  else {
+    jest
+      .spyOn(DateTimePickerAndroid, 'open')
+      .mockImplementation(({ onValueChange }) => onValueChange({}, late));
+    await press('Push time, 08:00');
+  }
   await waitFor(() =>
     expect(device.scheduled.filter(({ trigger }) => trigger.date.getHours() === 23).length).toBeGreaterThan(
       40,

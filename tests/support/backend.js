@@ -7,6 +7,7 @@ exports.startBackend = (environment = {}, script = require.resolve('./serve-fixt
     env: { ...process.env, PORT: '0', LIBRARY_DOWNLOAD: '0', ...environment },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
+  process.once('exit', () => child.kill());
   const stop = (signal) => child.kill(signal) && once(child, 'exit');
   return new Promise((started, failed) => {
     child.stdout.on('data', (text) => {

@@ -26,7 +26,7 @@ export async function timeRoutes(url: string) {
 
 /** From a page that shows results. */
 export async function timeScreens(page) {
-  const tab = (name) => page.getByRole('tab', { name });
+  const tab = (name) => page.getByRole('tab', { name, exact: true });
   const steps = [
     ['Glyph detail', page.getByTestId('glyph-tile').first(), '[data-testid=glyph-ink]', 'back'],
     ['Rubbings', tab('Rubbings'), '[aria-label$=" work"], [aria-label$=" works"]'],

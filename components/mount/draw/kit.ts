@@ -28,7 +28,7 @@ export const SK = {
   source: 1,
 } as const;
 
-/** Unpremultiplied RGBA. */
+/** Unpremultiplied RGBA. On a phone Skia takes the whole buffer, so `data` is never a part of one. */
 export interface Pixels {
   data: Uint8Array;
   width: number;
