@@ -5,7 +5,7 @@ import { favouriteRecordPath } from './model/favourite';
 import { DailyFeature, Rubbing, RubbingPage, Work } from './model/library';
 import { DAYS_AHEAD } from './model/reminders';
 
-export const rubbingsApi = api.injectEndpoints({
+const rubbingsApi = api.injectEndpoints({
   endpoints: (build) => ({
     works: build.query<Work[], void>({
       query: () => ({ url: '/works', keepAt: 'replies/works.json' }),

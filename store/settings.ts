@@ -4,7 +4,7 @@ import type { RootState } from '.';
 import { languageOf, type Language } from './model/language';
 import { DEFAULT_SETTINGS, type Settings } from './model/settings';
 
-export const deviceLanguage = languageOf(getLocales().map((locale) => locale.languageTag));
+const deviceLanguage = languageOf(getLocales().map((locale) => locale.languageTag));
 
 export const settingsSlice = createSlice({
   name: 'settings',

@@ -22,7 +22,7 @@ function fromTopLeft(quad: Quad): Quad {
 }
 
 /** The best outline in a photograph, however doubtful. */
-export async function bestOutline(bytes: Uint8Array): Promise<Detection> {
+async function bestOutline(bytes: Uint8Array): Promise<Detection> {
   const [cv, photo] = await Promise.all([loadOpenCv(), decodePhoto(bytes, REFINE_SIDE)]);
   const scale = Math.max(photo.width, photo.height) / SEARCH_SIDE;
   if (Math.min(photo.width, photo.height) < Math.max(16, 32 * scale)) return UNSURE;

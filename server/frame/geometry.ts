@@ -54,7 +54,7 @@ export function lineAmong(points: Vector[]): Line {
 }
 
 const FULL_FRAME_DIAGONAL_MM = Math.hypot(36, 24);
-export const PHONE_LENS_MM = 26;
+const PHONE_LENS_MM = 26;
 
 /** The sheet that a pinhole camera would see as this outline: its width over its height, and the cosine of its corner. */
 export function sheetBehind(quad: Quad, width: number, height: number, focal35 = PHONE_LENS_MM) {

@@ -5,7 +5,7 @@ import type { Library } from './library';
 const DAY_MS = 86_400_000;
 
 /** The free works in an order that mixes masters, and that hangs on their ids alone, so that every replica agrees. */
-export const dailyRota = (works: Work[]): Work[] =>
+const dailyRota = (works: Work[]): Work[] =>
   works
     .filter(({ pageCount, isVipOnly }) => pageCount > 0 && !isVipOnly)
     .map((work) => ({ work, key: sha256Of(work.id) }))

@@ -12,6 +12,9 @@ export const sha256Of = (bytes: Uint8Array | string): string =>
 
 export class HostUnreachable extends Error {}
 
+/** An answer that asking again will not change. */
+export class Gone extends Error {}
+
 /** Fetches and reads an address, trying again after a failure that may pass, and as late as the server asks. */
 export function patiently<Result>(
   url: string,
@@ -30,11 +33,11 @@ export function patiently<Result>(
         return read(reply).catch((error: Error) => Promise.reject(new Error(`${url}: ${error.message}`)));
       }
       await reply.body?.cancel();
-      const failure = new Error(`${url} answered ${reply.status}`);
-      if (reply.status < 500 && reply.status !== 429) throw new AbortError(failure);
+      const failure = `${url} answered ${reply.status}`;
+      if (reply.status < 500 && reply.status !== 429) throw new AbortError(new Gone(failure));
       const seconds = Math.min(60, Number(reply.headers.get('retry-after')) || 0);
       await new Promise((resume) => setTimeout(resume, 1000 * seconds));
-      throw failure;
+      throw new Error(failure);
     },
     { retries: 3, minTimeout: 200 },
   );

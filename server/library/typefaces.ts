@@ -101,6 +101,8 @@ export function typefaceOutline(font: Font, char: string): string | null {
   if (!font.hasGlyphForCodePoint(code)) return null;
   // A font's y axis points up.
   const { commands, bbox } = font.glyphForCodePoint(code).path.scale(1, -1);
+  // fontkit would keep every glyph that it has read: 200 MB a typeface.
+  Object.assign(font, { _glyphs: {} });
   return commands.length > 0 ? fitOutline(commands, bbox) : null;
 }
 

@@ -1,7 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { z } from 'zod';
 
-export const OFFLINE_TRUST_DAYS = 7;
+const OFFLINE_TRUST_DAYS = 7;
 export const TRIAL_DAYS = 7;
 
 export const PlanId = z.enum(['monthly', 'quarterly', 'yearly']);
@@ -19,7 +19,7 @@ export const Entitlement = z.object({
 export type Entitlement = z.infer<typeof Entitlement>;
 
 /** When privileges stop unless the store is heard from again, in milliseconds. */
-export function trustedUntil({ expiresAt, lastVerifiedAt }: Entitlement): number {
+function trustedUntil({ expiresAt, lastVerifiedAt }: Entitlement): number {
   if (!expiresAt) return 0;
   return Math.min(Date.parse(expiresAt), addDays(lastVerifiedAt, OFFLINE_TRUST_DAYS).getTime());
 }

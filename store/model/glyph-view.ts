@@ -4,7 +4,7 @@ import type { Glyph } from './glyph';
 export const INK_SHARE = 0.76;
 
 /** A vector glyph's ink grows to this many screen widths. */
-export const VECTOR_ZOOM_WIDTHS = 3;
+const VECTOR_ZOOM_WIDTHS = 3;
 
 /** How far a glyph zooms from the size at which it opens, `opened` points along its longer side. */
 export function maxGlyphScale(

@@ -15,7 +15,7 @@ export const COLLECTIONS = { favourites: Favourite, projects: Project, downloads
 const SCHEMAS: Record<string, z.ZodType | undefined> = { ...SINGLES, ...COLLECTIONS };
 
 /** A change to a stored schema raises this, and `decode` then migrates the earlier versions. */
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 const Envelope = z.object({ version: z.literal(FORMAT_VERSION), data: z.unknown() });
 

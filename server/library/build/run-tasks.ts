@@ -7,8 +7,8 @@ import type { Task } from './plan';
 
 /** Single glyph files go to a worker this many at a time. */
 const BATCH = 48;
-/** More threads than this gain less than the memory that they cost. */
-const MOST_THREADS = 6;
+/** Each costs about 130 MB, and a build of any size is to stay under 1 GB. */
+const MOST_THREADS = 3;
 
 export const weightOf = ({ job, glyphs }: Task) =>
   job.kind === 'image' && !job.boxes ? 1 : BATCH + glyphs.length;
@@ -35,7 +35,8 @@ export async function runTasks(
   const pool = workerPool<Job[], Output[]>(require.resolve('./worker'), {
     maxThreads: threads,
     idleTimeout: 60_000,
-    resourceLimits: { maxYoungGenerationSizeMb: 16 },
+    // V8 lets garbage pile up in step with its limits.
+    resourceLimits: { maxYoungGenerationSizeMb: 8, maxOldGenerationSizeMb: 128 },
   });
   const batches = batchesOf(tasks);
   async function drain() {

@@ -9,7 +9,7 @@ const FIELDS = ['calligrapher', 'script', 'char', 'work', 'dynasty', 'n'];
 const UNTITLED = '字帖';
 
 /** `{field}` and `*` each stand for a part of one name, and all else for itself. */
-export function matcherOf(pattern: string): (file: string) => Record<string, string> | undefined {
+function matcherOf(pattern: string): (file: string) => Record<string, string> | undefined {
   const source = pattern.replace(/\{(\w*)\}|\*|[^\w/]/gu, (token, field?: string) => {
     if (field === undefined) return token === '*' ? '[^/]*' : `\\u{${token.codePointAt(0)?.toString(16)}}`;
     if (!FIELDS.includes(field))

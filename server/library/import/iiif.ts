@@ -5,7 +5,7 @@ import path from 'node:path';
 import { setTimeout as pause } from 'node:timers/promises';
 import sharp from 'sharp';
 import { messageOf } from '../../errors';
-import { download, patiently, sha256Of } from '../download';
+import { download, Gone, patiently, sha256Of } from '../download';
 import { scriptNamed, type Row } from '../pack/rows';
 import type { Draft } from './draft';
 import { handIn, imageOn, markOf, rightsIn, scriptIn, textOf } from './manifest';
@@ -24,10 +24,16 @@ async function fetchJson(url: string, { delay }: IiifOptions) {
   return patiently(url, (reply) => reply.json());
 }
 
-async function annotationsOn(canvas: Canvas, options: IiifOptions): Promise<object[]> {
+async function annotationsOn(draft: Draft, canvas: Canvas, options: IiifOptions): Promise<object[]> {
   const annotations = [];
+  // Museums often link to annotations that do not exist. A failure that may pass still stops the import.
+  const skipIfGone = (error: unknown) => {
+    if (!(error instanceof Gone)) throw error;
+    draft.skipped.push(error.message);
+    return {};
+  };
   for (const page of canvas.annotations ?? []) {
-    const fetched = page.items?.length ? page : await fetchJson(page.id, options);
+    const fetched = page.items?.length ? page : await fetchJson(page.id, options).catch(skipIfGone);
     // Presentation 2 lists annotations as resources, and calls their parts `resource` and `on`.
     const older = fetched.resources?.map(({ resource, on }: Record<string, unknown>) => ({
       body: resource,
@@ -54,7 +60,7 @@ async function importCanvas(draft: Draft, work: string, canvas: Canvas, index: n
   draft.rows.pages.push({ work, index, file });
 
   const { width = size.width, height = size.height } = canvas;
-  (await annotationsOn(canvas, options)).forEach((annotation, place) => {
+  (await annotationsOn(draft, canvas, options)).forEach((annotation, place) => {
     const mark = markOf(annotation, { width, height });
     if (!mark) return;
     // A canvas has units of its own, and its image may be served at another size.

@@ -23,7 +23,7 @@ const ImagePath = Filled.transform((file) => file.replaceAll('\\', '/')).refine(
   'leaves the pack',
 );
 
-export const CalligrapherRow = z.object({
+const CalligrapherRow = z.object({
   id: Id,
   name: Filled,
   name_hans: Optional,
@@ -49,7 +49,7 @@ export const WorkRow = z.object({
   note: Optional,
 });
 
-export const PageRow = z
+const PageRow = z
   .object({
     work: Id,
     index: Count,
@@ -63,7 +63,7 @@ export const PageRow = z
   })
   .refine(({ url, sha256 }) => !url || sha256, 'a url needs its sha256');
 
-export const GlyphRow = z
+const GlyphRow = z
   .object({
     work: Id,
     n: Count,

@@ -6,7 +6,7 @@ import { matColorOf, MATS, PLAIN_SILK, type Mat } from './mats';
 import { BARE_RECIPE, type Recipe } from './recipe';
 
 /** Which mats each kind of frame takes. */
-export const TAKES: Record<Frame['kind'], readonly Mat['family'][]> = {
+const TAKES: Record<Frame['kind'], readonly Mat['family'][]> = {
   moulding: ['silk', 'card'],
   hanging: ['silk'],
   horizontal: ['silk'],
