@@ -20,7 +20,8 @@ const range = (first: number, last: number) =>
 async function main() {
   const used = ['store/model', 'server/library', 'assets/packs'].map(textUnder).join('');
   const latin = range(0x20, 0x17f) + range(0x1cd, 0x1dc) + range(0x2013, 0x201d);
-  const text = latin + used + Converter({ from: 't', to: 'cn' })(used);
+  // This face sets its ellipsis at half height, which looks wrong after Latin letters.
+  const text = (latin + used + Converter({ from: 't', to: 'cn' })(used)).replaceAll('…', '');
   const font = await subsetFont(readFileSync(path.join(noto, '500Medium/NotoSerifSC_500Medium.ttf')), text, {
     targetFormat: 'sfnt',
   });

@@ -73,5 +73,5 @@ export function CaptureScreen() {
 const styles = StyleSheet.create({
   finder: { flex: 1, backgroundColor: color.text },
   controls: { flexDirection: 'row', gap: space.sm, padding: space.lg },
-  button: { flex: 1 },
+  button: { flexGrow: 1, paddingHorizontal: space.sm },
 });

@@ -48,6 +48,14 @@ export function SheetSize({ aspect, recipe, onChange }: Props) {
           closeLabel={common.close}
           onClose={() => setOpen(false)}
         >
+          <Slider
+            label={mount.longSide}
+            value={long}
+            {...SHEET_CM}
+            step={1}
+            format={(value) => `${value} cm`}
+            onChange={onChange}
+          />
           <ChipCloud>
             {SHEETS.map((sheet) => (
               <Chip
@@ -57,14 +65,6 @@ export function SheetSize({ aspect, recipe, onChange }: Props) {
               />
             ))}
           </ChipCloud>
-          <Slider
-            label={mount.longSide}
-            value={long}
-            {...SHEET_CM}
-            step={1}
-            format={(value) => `${value} cm`}
-            onChange={onChange}
-          />
         </Dialog>
       )}
     </View>

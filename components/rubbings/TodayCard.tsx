@@ -25,7 +25,7 @@ export function TodayCard() {
         <Text preset="caption" tone="accent">
           {rubbings.today}
         </Text>
-        <Text preset="title" numberOfLines={3}>
+        <Text preset="title" numberOfLines={4}>
           {work.titles}
         </Text>
         <Text preset="label" tone="muted">
@@ -49,5 +49,5 @@ const styles = StyleSheet.create({
     backgroundColor: color.surface,
   },
   words: { flex: 1, justifyContent: 'center', gap: space.xs, padding: space.lg },
-  cover: { width: 132, minHeight: 176, backgroundColor: color.sunken },
+  cover: { width: '36%', minHeight: 176, backgroundColor: color.sunken },
 });

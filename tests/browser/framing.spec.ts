@@ -212,3 +212,15 @@ test('a file that cannot be taken in is named for what it is, and transparency b
   await expect(button(page, 'Confirm')).toBeVisible();
   expect((await (await storedImage(page, 'sourcePath')).stats()).channels[0].min).toBe(255);
 });
+
+test.describe(() => {
+  test.use({ permissions: ['camera'], deviceScaleFactor: 3 });
+
+  test('a photograph from the camera is exported at 2000 px on a dense screen', async ({ page }) => {
+    await page.goto('/frame');
+    for (const name of ['Take a photo', 'Capture', 'Confirm', 'Next']) await button(page, name).click();
+    const saved = await download(page);
+    const { width, height } = await saved.metadata();
+    expect([Math.max(width, height), (await saved.stats()).entropy > 3]).toEqual([2000, true]);
+  });
+});

@@ -5,14 +5,14 @@ import { launch, layOut, press, storedRecord } from '../support/native/app';
 import { device } from '../support/native/device';
 
 async function search(text: string) {
-  const box = await screen.findByLabelText('One to eight characters');
+  const box = await screen.findByLabelText('1–8 characters');
   fireEvent.changeText(box, text);
   fireEvent(box, 'submitEditing');
 }
 
 it('leaves the field alone while a pinyin keyboard composes', async () => {
   await launch();
-  const box = await screen.findByLabelText('One to eight characters');
+  const box = await screen.findByLabelText('1–8 characters');
   fireEvent.changeText(box, '一二三四五六七huang');
   expect(box.props).toMatchObject({ value: '一二三四五六七huang' });
   expect(box.props.maxLength).toBeUndefined();

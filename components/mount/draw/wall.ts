@@ -27,7 +27,7 @@ half4 main(float2 p) {
   if (standOff.y > 0.0) shadow = max(shadow, shadowOf(p, roller, standOff.y));
   float2 place = (p - room.xy) / room.zw - 0.5;
   float plaster = 0.014 * noise(TURN * p * 5.0).r * seen(5.0);
-  float3 colour = wall.rgb * (1.0 + 0.07 * dot(place, LIGHT.xy) + plaster) * (1.0 - shadow * float3(0.96, 1.0, 1.02));
+  float3 colour = wall.rgb * (1.0 + 0.07 * dot(place, LIGHT.xy) + plaster) * (1.0 - shadow * float3(0.99, 1.0, 1.02));
   return half4(saturate(colour) * wall.a, max(wall.a, shadow));
 }`;
 

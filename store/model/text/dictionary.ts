@@ -20,7 +20,7 @@ export const glyphLabel = ({ char, script, caption }: Glyph): Localized =>
   );
 
 export const dictionary = {
-  prompt: { hans: '输入一至八个汉字', hant: '輸入一至八個漢字', en: 'One to eight characters' },
+  prompt: { hans: '输入一至八个汉字', hant: '輸入一至八個漢字', en: '1–8 characters' },
   search: { hans: '查字', hant: '查字', en: 'Search' },
   library: { hans: '字库', hant: '字庫', en: 'Library' },
   noChinese: {
