@@ -35,6 +35,7 @@ it.each([
   ['spaces', (text) => text.replaceAll(',', ' , ')],
   ['楷書', (text) => text.replace('regular', '楷書')],
   ['楷', (text) => text.replace('regular', '楷')],
+  ['full-width digits and 1.0', (text) => text.replace('30', '３０').replace('rubbing,1', 'rubbing,1.0')],
   ['TRUE', (text) => text.replace('rubbing,1', 'rubbing,TRUE')],
 ])('reads the same pack with %s', (_, change) => {
   const clean = read((text) => text);

@@ -12,11 +12,15 @@ export const scriptNamed = (name: string): Script | undefined =>
 
 const Filled = z.string({ error: 'is missing' }).min(1, 'is empty');
 const Optional = z.string().default('');
-const Id = Filled.toLowerCase().regex(/^[a-z0-9][a-z0-9_-]{0,79}$/, 'may hold only letters, digits, - and _');
-const Count = Filled.regex(/^\d{1,9}([.,]0{1,2})?$/, 'is not a whole number').transform((text) =>
+/** A Chinese keyboard types full-width letters and digits. */
+const Plain = Filled.normalize('NFKC');
+const Id = Plain.toLowerCase().regex(/^[a-z0-9][a-z0-9_-]{0,79}$/, 'may hold only letters, digits, - and _');
+const Count = Plain.regex(/^\d{1,9}([.,]0{1,2})?$/, 'is not a whole number').transform((text) =>
   parseInt(text, 10),
 );
-const Flag = z.stringbool({ error: 'must be 1 or 0' }).default(false);
+const Flag = Plain.transform((text) => text.replace(/[.,]0+$/, ''))
+  .pipe(z.stringbool({ error: 'must be 1 or 0' }))
+  .default(false);
 
 const ImagePath = Filled.transform((file) => file.replaceAll('\\', '/')).refine(
   (file) => !/^\/|^[a-z]:|\0/i.test(file) && !file.split('/').includes('..'),
@@ -41,7 +45,7 @@ export const WorkRow = z.object({
   title_hans: Optional,
   title_en: Optional,
   script: Filled.transform(scriptNamed).pipe(z.enum(SCRIPTS, `must be one of ${SCRIPTS.join(', ')}`)),
-  medium: Filled.toLowerCase().pipe(z.enum(MEDIA, `must be one of ${MEDIA.join(', ')}`)),
+  medium: Plain.toLowerCase().pipe(z.enum(MEDIA, `must be one of ${MEDIA.join(', ')}`)),
   attributed: Flag,
   vip_only: Flag,
   rights: Optional,
