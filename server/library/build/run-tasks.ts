@@ -10,6 +10,9 @@ const BATCH = 48;
 /** Each costs about 130 MB, and a build of any size is to stay under 1 GB. */
 const MOST_THREADS = 3;
 
+/** V8 lets garbage pile up in step with its limit. Pixels lie outside the heap, but a whole WOFF2 typeface is parsed into it. */
+const HEAP_MB = { image: 128, typeface: 384 };
+
 export const weightOf = ({ job, glyphs }: Task) =>
   job.kind === 'image' && !job.boxes ? 1 : BATCH + glyphs.length;
 
@@ -26,17 +29,28 @@ function* batchesOf(tasks: Task[]) {
   if (batch.length > 0) yield batch;
 }
 
-/** Does the tasks on every core, and hands over each batch as it is done. */
-export async function runTasks(
-  tasks: Task[],
-  onDone: (done: (Output & { task: Task })[]) => void,
-): Promise<void> {
+type OnDone = (done: (Output & { task: Task })[]) => void;
+
+/** Does the tasks in parallel, and hands over each batch as it is done. */
+export async function runTasks(tasks: Task[], onDone: OnDone): Promise<void> {
+  await runInPool(
+    tasks.filter(({ job }) => job.kind !== 'image'),
+    HEAP_MB.typeface,
+    onDone,
+  );
+  await runInPool(
+    tasks.filter(({ job }) => job.kind === 'image'),
+    HEAP_MB.image,
+    onDone,
+  );
+}
+
+async function runInPool(tasks: Task[], heapMb: number, onDone: OnDone): Promise<void> {
   const threads = Math.min(availableParallelism(), MOST_THREADS);
   const pool = workerPool<Job[], Output[]>(require.resolve('./worker'), {
     maxThreads: threads,
     idleTimeout: 60_000,
-    // V8 lets garbage pile up in step with its limits.
-    resourceLimits: { maxYoungGenerationSizeMb: 8, maxOldGenerationSizeMb: 128 },
+    resourceLimits: { maxYoungGenerationSizeMb: 8, maxOldGenerationSizeMb: heapMb },
   });
   const batches = batchesOf(tasks);
   async function drain() {
