@@ -7,11 +7,11 @@ import type { Task } from './plan';
 
 /** Single glyph files go to a worker this many at a time. */
 const BATCH = 48;
-/** Each costs about 130 MB, and a build of any size is to stay under 1 GB. */
-const MOST_THREADS = 3;
-
-/** V8 lets garbage pile up in step with its limit. Pixels lie outside the heap, but a whole WOFF2 typeface is parsed into it. */
-const HEAP_MB = { image: 128, typeface: 384 };
+/**
+ * These keep a build of any size under 1 GB: V8 lets garbage pile up in step with its limit. Pixels lie outside the heap,
+ * but a whole WOFF2 typeface is parsed into it.
+ */
+const POOLS = { image: { mostThreads: 3, heapMb: 128 }, typeface: { mostThreads: 2, heapMb: 384 } };
 
 export const weightOf = ({ job, glyphs }: Task) =>
   job.kind === 'image' && !job.boxes ? 1 : BATCH + glyphs.length;
@@ -35,18 +35,22 @@ type OnDone = (done: (Output & { task: Task })[]) => void;
 export async function runTasks(tasks: Task[], onDone: OnDone): Promise<void> {
   await runInPool(
     tasks.filter(({ job }) => job.kind !== 'image'),
-    HEAP_MB.typeface,
+    POOLS.typeface,
     onDone,
   );
   await runInPool(
     tasks.filter(({ job }) => job.kind === 'image'),
-    HEAP_MB.image,
+    POOLS.image,
     onDone,
   );
 }
 
-async function runInPool(tasks: Task[], heapMb: number, onDone: OnDone): Promise<void> {
-  const threads = Math.min(availableParallelism(), MOST_THREADS);
+async function runInPool(
+  tasks: Task[],
+  { mostThreads, heapMb }: typeof POOLS.image,
+  onDone: OnDone,
+): Promise<void> {
+  const threads = Math.min(availableParallelism(), mostThreads);
   const pool = workerPool<Job[], Output[]>(require.resolve('./worker'), {
     maxThreads: threads,
     idleTimeout: 60_000,
