@@ -10,8 +10,7 @@ export const CATALOGUE_VERSION = 1;
 
 /**
  * `entries` holds each searchable character's results ready in order, with its variant forms merged in, as pairs of
- * 32-bit integers: a row of `glyphs`, and that glyph's work. So a look-up reads one entry and forty glyphs, however
- * large the library is.
+ * 32-bit integers: a row of `glyphs`, and that glyph's work. So a look-up reads one entry and forty glyphs.
  */
 export const CATALOGUE_TABLES = `
   PRAGMA user_version = ${CATALOGUE_VERSION};

@@ -37,26 +37,42 @@ function sift(entry: Int32Array, works: Work[], { script, calligrapherId }: Ques
     matches++;
     if (count <= SCRIPT_CAP) rows[work.script].push(entry[at]!);
   }
-  return { rows, scripts, masters, matches };
+  // With all scripts asked for, they are dealt evenly, so that each script's share of a page starts its own list.
+  return { rows: dealt(Object.values(rows)), scripts, masters: Object.fromEntries(masters), matches };
 }
 
-/** With all scripts asked for, a page is dealt evenly from them, so that each script's share starts its own list. */
-export function lookUp(library: Library, question: Question): GlyphPage {
+function answer(library: Library, question: Question) {
   const { works } = library.summary;
-  const { offset, library: format } = question;
   const entry = library.entry(question.char);
-  const { rows, scripts, masters } = sift(entry[format], works, question);
-  const all = dealt(Object.values(rows));
-  const items = library
-    .glyphsAt(all.slice(offset, offset + PAGE_SIZE), format)
-    .sort((a, b) => SCRIPTS.indexOf(a.script) - SCRIPTS.indexOf(b.script));
+  const [own, other] = question.library === 'hd' ? [entry.hd, entry.vector] : [entry.vector, entry.hd];
+  const { rows, scripts, masters } = sift(own, works, question);
   return {
-    items,
-    total: all.length,
-    nextOffset: offset + PAGE_SIZE < all.length ? offset + PAGE_SIZE : null,
+    rows,
     scripts,
-    masters: Object.fromEntries(masters),
-    inLibrary: entry[format].length / 2,
-    inOtherLibrary: sift(entry[format === 'hd' ? 'vector' : 'hd'], works, question).matches,
+    masters,
+    inLibrary: own.length / 2,
+    inOtherLibrary: sift(other, works, question).matches,
   };
+}
+
+/** Only a few characters have this many glyphs, so remembering how theirs were sifted takes bounded room. */
+const COMMON = 500;
+const remembered = new WeakMap<Library, Map<string, ReturnType<typeof answer>>>();
+
+function rememberedAnswer(library: Library, question: Question) {
+  if (question.calligrapherId) return answer(library, question);
+  const answers = remembered.get(library) ?? new Map<string, ReturnType<typeof answer>>();
+  const key = `${question.char} ${question.script} ${question.library}`;
+  const found = answers.get(key) ?? answer(library, question);
+  if (found.inLibrary + found.inOtherLibrary > COMMON) remembered.set(library, answers.set(key, found));
+  return found;
+}
+
+export function lookUp(library: Library, question: Question): GlyphPage {
+  const { rows, ...counts } = rememberedAnswer(library, question);
+  const end = question.offset + PAGE_SIZE;
+  const items = library
+    .glyphsAt(rows.slice(question.offset, end), question.library)
+    .sort((a, b) => SCRIPTS.indexOf(a.script) - SCRIPTS.indexOf(b.script));
+  return { items, total: rows.length, nextOffset: end < rows.length ? end : null, ...counts };
 }

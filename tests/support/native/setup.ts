@@ -11,6 +11,11 @@ jest.mock('expo-constants', () => ({
 jest.mock('expo-network', () => require('./device').network);
 jest.mock('expo-notifications', () => require('./device').notifications);
 jest.mock('expo-media-library', () => require('./device').mediaLibrary);
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open() {} },
+}));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-camera', () => require('./device').camera);
 jest.mock('expo-image-picker', () => require('./device').picker);
