@@ -12,11 +12,11 @@ export class Depot {
   private readonly database: Database.Database;
   private readonly statements;
 
-  constructor(dataDir: string, cacheMb = 2) {
+  constructor(dataDir: string) {
     fs.mkdirSync(dataDir, { recursive: true });
     this.database = new Database(path.join(dataDir, 'depot.db'));
     this.database.exec(`
-      PRAGMA busy_timeout = 10000; PRAGMA cache_size = -${cacheMb * 1024}; PRAGMA page_size = ${PAGE_BYTES}; PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL;
+      PRAGMA busy_timeout = 10000; PRAGMA page_size = ${PAGE_BYTES}; PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL;
       CREATE TABLE IF NOT EXISTS files (name TEXT PRIMARY KEY, content BLOB NOT NULL);
       CREATE TABLE IF NOT EXISTS jobs (key TEXT PRIMARY KEY, result TEXT NOT NULL) WITHOUT ROWID;`);
     this.statements = {

@@ -7,9 +7,6 @@ import { CATALOGUE_VERSION, catalogueFile, imageUrl, type StoredGlyph, type Summ
 import { Depot } from './depot';
 import { OUTLINE_SIDE, outlineSvg } from './trace/outline';
 
-/** Holds the index of 300,000 outlines. */
-const CACHE_MB = 48;
-
 const firstOf = <Value>(row: unknown) => (row as [Value] | undefined)?.[0];
 const parsed = <Value>(row: unknown): Value | undefined =>
   JSON.parse(firstOf<string>(row) ?? 'null') ?? undefined;
@@ -41,7 +38,7 @@ export class Library {
     if (!fs.existsSync(catalogueFile(dataDir))) return null;
     const database = new Database(catalogueFile(dataDir));
     if (firstOf(database.prepare('PRAGMA user_version').raw().get()) === CATALOGUE_VERSION)
-      return new Library(database, new Depot(dataDir, CACHE_MB));
+      return new Library(database, new Depot(dataDir));
     database.close();
     return null;
   }
