@@ -2,6 +2,7 @@ import { CameraView, useCameraPermissions } from 'expo-camera';
 import Camera from 'lucide-react-native/icons/camera';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import Images from 'lucide-react-native/icons/images';
+import retry from 'p-retry';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { frame } from '../../store/model/text/frame';
@@ -23,6 +24,10 @@ export function CaptureScreen() {
   useEffect(() => void ask().finally(() => setAsked(true)), [ask]);
   // The maker may come back from Settings having allowed it.
   useOnWake(useCallback(() => asked && check().catch(() => {}), [asked, check]));
+
+  // A browser's camera says that it is ready a moment before it has a frame.
+  const shoot = () =>
+    retry(async () => view.current?.takePictureAsync({ exif: true }), { retries: 4, minTimeout: 150 });
 
   function finder() {
     if (!asked) return <Loading />;
@@ -62,7 +67,7 @@ export function CaptureScreen() {
           label={frame.shutter}
           busy={busy}
           disabled={camera !== 'ready'}
-          onPress={() => view.current && take(view.current.takePictureAsync({ exif: true }))}
+          onPress={() => take(shoot())}
           style={styles.button}
         />
       </View>
